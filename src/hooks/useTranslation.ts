@@ -1,0 +1,7 @@
+import { useContext } from 'react';
+
+import { LocaleContext } from '../context/LocaleProvider';
+
+export function useTranslation() {
+  return useContext(LocaleContext);
+}
