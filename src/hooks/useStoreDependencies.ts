@@ -1,0 +1,7 @@
+import type { StoreDependencies } from '../store/dependencies';
+import { useAppDispatch } from '../store/hooks';
+
+export function useStoreDependencies(): StoreDependencies {
+  const dispatch = useAppDispatch();
+  return dispatch((_dispatch, _getState, dependencies) => dependencies);
+}

@@ -1,0 +1,28 @@
+import {
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+import { screenCapture } from '../screenCapture';
+
+jest.mock('expo-screen-capture', () => ({
+  enableAppSwitcherProtectionAsync: jest.fn(),
+  preventScreenCaptureAsync: jest.fn(),
+}));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('blurs the app switcher image on iOS', async () => {
+  await screenCapture.protectAppSwitcher();
+
+  expect(enableAppSwitcherProtectionAsync).toHaveBeenCalledWith(1);
+});
+
+test('sets FLAG_SECURE under its own key on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await screenCapture.protectAppSwitcher();
+
+  expect(preventScreenCaptureAsync).toHaveBeenCalledWith('appSwitcher');
+});

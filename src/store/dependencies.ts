@@ -1,0 +1,12 @@
+import type { DeviceConfirmation } from '../services/deviceConfirmation';
+import type { HttpClient } from '../services/httpClient';
+import type { AppServices } from '../types/services';
+
+/** The extra argument of every thunk and query. */
+export interface StoreDependencies {
+  services: AppServices;
+  httpClient: HttpClient;
+  deviceConfirmation: DeviceConfirmation;
+  /** Writes the persisted slices now. Rejects if the write fails. */
+  flushPersistedState(): Promise<void>;
+}

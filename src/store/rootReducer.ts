@@ -1,0 +1,27 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from './api/baseApi';
+import { connectivitySlice } from './connectivitySlice';
+import { preferencesSlice } from './preferencesSlice';
+import { sessionEnded, sessionSlice } from './sessionSlice';
+
+const combinedReducer = combineSlices(
+  baseApi,
+  connectivitySlice,
+  preferencesSlice,
+  sessionSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** The end of a session resets every slice that is not listed here. The API cache has its own reset action. */
+export function rootReducer(
+  state: RootState | undefined,
+  action: UnknownAction,
+): RootState {
+  if (state && sessionEnded.match(action)) {
+    const { api, connectivity, preferences } = state;
+    return combinedReducer({ api, connectivity, preferences }, action);
+  }
+  return combinedReducer(state, action);
+}
