@@ -1,0 +1,79 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_migrate import Migrate
+from sqlalchemy import make_url
+
+from portolan.core.database import db
+from portolan.core.error_handlers import register_error_handlers
+from portolan.core.events import socketio
+from portolan.core.openapi import configure_openapi
+from portolan.core.settings import MailSettings, Settings
+from portolan.mail.service import mail
+from portolan.ops.cli import ops_group
+from portolan.partners.registry import Partners
+from portolan.routes import BLUEPRINTS
+from portolan.worker import create_celery_app
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_BODY_BYTES = 256 * 1024
+
+
+def create_app(settings: Settings, partners: Partners) -> APIFlask:
+    app = APIFlask(
+        "portolan",
+        title="Portolan API",
+        version="1",
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,
+    )
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    app.extensions["settings"] = settings
+    app.extensions["partners"] = partners
+    app.extensions["celery"] = create_celery_app(app, settings)
+
+    configure_database(app, settings)
+    configure_mail(app, settings.mail)
+    configure_openapi(app)
+    register_error_handlers(app)
+    socketio.init_app(
+        app,
+        async_mode="gevent",
+        message_queue=settings.redis_url.get_secret_value(),
+        channel=f"{settings.redis_key_prefix}:socketio",
+        transports=["websocket"],
+    )
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    app.cli.add_command(ops_group)
+    return app
+
+
+def configure_database(app: APIFlask, settings: Settings) -> None:
+    database_url = make_url(settings.database_url.get_secret_value())
+    app.config["SQLALCHEMY_DATABASE_URI"] = database_url.set(
+        drivername="postgresql+psycopg"
+    )
+    # hide_parameters keeps account numbers out of logged exceptions.
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "hide_parameters": True,
+        "pool_size": 10,
+        "max_overflow": 0,
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def configure_mail(app: APIFlask, settings: MailSettings) -> None:
+    app.config.update(
+        MAIL_SERVER=settings.host,
+        MAIL_PORT=settings.port,
+        MAIL_USE_TLS=settings.use_tls,
+        MAIL_USERNAME=settings.username,
+        MAIL_PASSWORD=settings.password and settings.password.get_secret_value(),
+        MAIL_DEFAULT_SENDER=settings.sender,
+    )
+    mail.init_app(app)

@@ -1,0 +1,60 @@
+"""Server settings, read from environment variables. Secrets have no defaults."""
+
+from typing import Literal
+
+from flask import current_app
+from pydantic import BaseModel, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+NetworkId = Literal["ethereum", "base", "arbitrum", "polygon"]
+
+
+class ServiceSettings(BaseModel):
+    url: str
+    api_key: SecretStr
+
+
+class PartnerSettings(ServiceSettings):
+    webhook_secret: SecretStr
+
+
+class NetworkSettings(BaseModel):
+    rpc_url: SecretStr
+    chain_id: int | None = None
+    """Set only for a chain other than the network's mainnet."""
+    max_log_range: int = Field(default=500, ge=1)
+    """The number of blocks that the provider allows in one eth_getLogs call."""
+
+
+class MailSettings(BaseModel):
+    host: str
+    port: int = 587
+    use_tls: bool = True
+    username: str | None = None
+    password: SecretStr | None = None
+    sender: str
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(
+        env_nested_delimiter="__", hide_input_in_errors=True
+    )
+
+    database_url: SecretStr
+    redis_url: SecretStr
+    redis_key_prefix: str = "portolan"
+    jwt_secret: SecretStr = Field(min_length=32)
+    encryption_key: SecretStr
+    """A Fernet key, which protects ID photos and queued mail."""
+    storage_url: str
+    mail: MailSettings
+    fiat_partner: PartnerSettings
+    verification_partner: PartnerSettings
+    conversion_partner: PartnerSettings
+    price_service: ServiceSettings
+    networks: dict[NetworkId, NetworkSettings] = {}
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

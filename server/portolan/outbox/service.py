@@ -1,0 +1,51 @@
+"""Stores side effects in the same database transaction as the change that causes them."""
+
+from collections.abc import Callable
+from inspect import signature
+from typing import ParamSpec
+from uuid import uuid4
+
+from flask import current_app
+from pydantic import validate_call
+from pydantic_core import to_jsonable_python
+
+from portolan.core.database import call_after_commit, db
+from portolan.outbox.models import OutboxMessage
+
+Params = ParamSpec("Params")
+
+PROCESS_TASK_NAME = "outbox.process_message"
+
+handlers: dict[str, Callable[..., None]] = {}
+
+
+def register_handler(handler: Callable[Params, None]) -> Callable[Params, None]:
+    """Allow enqueue_message to schedule handler.
+
+    A handler runs at least once, so it must be idempotent. It makes its network calls
+    before it locks a user, and does not commit. Stored rows refer to its function name.
+    """
+    if handler.__name__ in handlers:
+        raise ValueError(f"handler_name={handler.__name__} is already registered")
+    handlers[handler.__name__] = validate_call(handler)
+    return handler
+
+
+def enqueue_message(
+    handler: Callable[Params, None], *args: Params.args, **kwargs: Params.kwargs
+) -> None:
+    """Run handler in a worker after the commit, and retry until it succeeds."""
+    message = OutboxMessage(
+        id=uuid4(),
+        handler_name=handler.__name__,
+        arguments=to_jsonable_python(
+            signature(handler).bind(*args, **kwargs).arguments
+        ),
+    )
+    db.session.add(message)
+    celery_app = current_app.extensions["celery"]
+    call_after_commit(
+        lambda: celery_app.send_task(
+            PROCESS_TASK_NAME, [str(message.id)], retry=False, ignore_result=True
+        )
+    )

@@ -1,0 +1,73 @@
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from celery import shared_task
+from sqlalchemy import select, update
+
+from portolan.core.clock import get_now
+from portolan.core.database import db
+from portolan.outbox.models import OutboxMessage
+from portolan.outbox.service import PROCESS_TASK_NAME, handlers
+
+logger = logging.getLogger(__name__)
+
+MAX_BACKOFF_EXPONENT = 8
+RETRY_BATCH_SIZE = 500
+
+
+@shared_task(name=PROCESS_TASK_NAME)
+def process_message(message_id: str) -> None:
+    """Run one message. Its row lock keeps other workers away and ends with a crash."""
+    message = db.session.scalar(
+        select(OutboxMessage)
+        .where(
+            OutboxMessage.id == UUID(message_id),
+            OutboxMessage.next_attempt_at <= get_now(),
+        )
+        .with_for_update(skip_locked=True)
+    )
+    if message is None:
+        return
+    attempt_count = message.attempt_count + 1
+    try:
+        handlers[message.handler_name](**message.arguments)
+        db.session.delete(message)
+        db.session.flush()
+    except Exception as error:
+        logger.exception("outbox message_id=%s failed", message_id)
+        db.session.rollback()
+        schedule_retry(UUID(message_id), attempt_count, error)
+    db.session.commit()
+
+
+def schedule_retry(message_id: UUID, attempt_count: int, error: Exception) -> None:
+    delay = timedelta(seconds=2 ** min(attempt_count, MAX_BACKOFF_EXPONENT))
+    db.session.execute(
+        update(OutboxMessage)
+        .where(OutboxMessage.id == message_id)
+        .values(
+            attempt_count=attempt_count,
+            next_attempt_at=get_now() + delay,
+            last_error=repr(error),
+        )
+    )
+
+
+def list_due_message_ids() -> list[UUID]:
+    return list(
+        db.session.scalars(
+            select(OutboxMessage.id)
+            .where(OutboxMessage.next_attempt_at <= get_now())
+            .order_by(OutboxMessage.next_attempt_at)
+            .limit(RETRY_BATCH_SIZE)
+        )
+    )
+
+
+@shared_task
+def process_due_messages() -> None:
+    """Run the messages that failed earlier or whose Celery task was lost."""
+    for message_id in list_due_message_ids():
+        process_message.run(str(message_id))
+        db.session.close()

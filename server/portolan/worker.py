@@ -1,0 +1,39 @@
+"""The Celery application and its periodic tasks."""
+
+from typing import Any
+
+from celery import Celery, Task
+from flask import Flask
+
+from portolan.core.settings import Settings
+from portolan.outbox.tasks import process_due_messages
+
+TASK_INTERVAL_SECONDS = [
+    (process_due_messages, 5),
+]
+
+
+def create_celery_app(app: Flask, settings: Settings) -> Celery:
+    class FlaskTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
+        def __call__(self, *args: Any, **kwargs: Any) -> Any:
+            with app.app_context():
+                return self.run(*args, **kwargs)
+
+    celery_app = Celery(app.name, task_cls=FlaskTask)
+    celery_app.set_default()
+    celery_app.conf.update(
+        broker_url=settings.redis_url.get_secret_value(),
+        broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
+        broker_connection_max_retries=None,
+        task_ignore_result=True,
+        # A run that is still queued when the next one is due would only repeat its work.
+        beat_schedule={
+            task.name: {
+                "task": task.name,
+                "schedule": interval,
+                "options": {"expires": interval},
+            }
+            for task, interval in TASK_INTERVAL_SECONDS
+        },
+    )
+    return celery_app

@@ -1,0 +1,11 @@
+import pytest
+
+
+@pytest.fixture(scope="session")
+def partner_transport():
+    return None
+
+
+@pytest.fixture(scope="session")
+def network_settings():
+    return {}
