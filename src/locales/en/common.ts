@@ -29,6 +29,14 @@ export const common = {
   hiddenAmount: 'Amount hidden',
   chartSummary:
     '{{title}}: from {{firstValue}} ({{firstLabel}}) to {{lastValue}} ({{lastLabel}})',
+  offline: {
+    title: 'You’re offline',
+    asOf: 'Showing saved data as of {{time}}.',
+  },
+  disabledReason: {
+    offline: 'Available when you’re back online.',
+    unverified: 'Available once your identity is verified.',
+  },
   crash: {
     title: 'Something went wrong',
     hint: 'Portolan couldn’t show this screen. If you were sending money, check Activity before you send it again.',

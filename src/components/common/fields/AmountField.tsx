@@ -1,0 +1,117 @@
+import { useRef, useState } from 'react';
+import type { FieldPath, FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '../../../hooks/useTranslation';
+import { fontFamilies, spacing } from '../../../styles/theme';
+import {
+  formatAmountInput,
+  parseAmountInput,
+  type AmountAsset,
+} from '../../../utils/amountInput';
+import { getAssetSymbol } from '../../../utils/assets';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Input } from '../Input';
+import { FieldLayout } from './FieldLayout';
+import { useFormField, type FormFieldProps } from './useFormField';
+
+interface AmountFieldProps<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+> extends FormFieldProps<Values, Name> {
+  asset: AmountAsset;
+  /** Shows a "Max" button that enters this decimal string. */
+  maxAmount?: string | null;
+  autoFocus?: boolean;
+}
+
+/** The form value is a decimal string for the API, or `''` while the text is not a valid amount. */
+export function AmountField<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+>({
+  asset,
+  maxAmount,
+  autoFocus,
+  ...fieldProps
+}: AmountFieldProps<Values, Name>) {
+  const { t, regionalFormat } = useTranslation();
+  const [typedText, setTypedText] = useState('');
+  // react-hook-form validates inside onChange, before typedText is updated.
+  const latestTextRef = useRef('');
+
+  function parseText(text: string): string {
+    return parseAmountInput(text, asset, regionalFormat).amount ?? '';
+  }
+
+  /** Returns `text` unless the form has since set another `amount`. */
+  function getVisibleText(text: string, amount: string): string {
+    return parseText(text) === amount
+      ? text
+      : formatAmountInput(amount, regionalFormat);
+  }
+
+  function validateFormat(amount: string): string | undefined {
+    const text = getVisibleText(latestTextRef.current, amount);
+    const { errorCode } = parseAmountInput(text, asset, regionalFormat);
+    if (text.trim() === '' || !errorCode) {
+      return undefined;
+    }
+    return t(`fieldErrors.${errorCode}`, {
+      count: asset.decimals,
+      decimalSeparator: regionalFormat.decimalSeparator,
+    });
+  }
+
+  const {
+    field: { ref, value, onChange, onBlur },
+    layoutProps,
+  } = useFormField(fieldProps, { validateFormat });
+
+  function changeText(text: string) {
+    latestTextRef.current = text;
+    setTypedText(text);
+    onChange(parseText(text));
+  }
+
+  return (
+    <FieldLayout {...layoutProps}>
+      <Input
+        ref={ref}
+        aria-label={fieldProps.label}
+        value={getVisibleText(typedText, value ?? '')}
+        onChangeText={changeText}
+        onBlur={onBlur}
+        editable={!fieldProps.isDisabled}
+        isInvalid={Boolean(layoutProps.errorMessage)}
+        inputMode="decimal"
+        autoComplete="off"
+        autoFocus={autoFocus}
+        placeholder="0"
+        style={styles.input}
+        trailing={
+          <View style={[styles.trailing, !maxAmount && styles.trailingInset]}>
+            <AppText tone="textSecondary">{getAssetSymbol(asset.id)}</AppText>
+            {maxAmount ? (
+              <Button
+                label={t('common.max')}
+                variant="text"
+                isDisabled={fieldProps.isDisabled}
+                onPress={() =>
+                  changeText(formatAmountInput(maxAmount, regionalFormat))
+                }
+              />
+            ) : null}
+          </View>
+        }
+      />
+    </FieldLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { fontFamily: fontFamilies.semiBold, fontSize: 20 },
+  trailing: { flexDirection: 'row', alignItems: 'center' },
+  trailingInset: { paddingRight: spacing.md },
+});

@@ -1,0 +1,24 @@
+import { DefaultTheme, type Theme } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { useAppTheme } from '../hooks/useAppTheme';
+
+export function useNavigationTheme(): Theme {
+  const { dark, colors } = useAppTheme();
+
+  return useMemo(
+    () => ({
+      dark,
+      fonts: DefaultTheme.fonts,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.text,
+        border: colors.outline,
+        notification: colors.error,
+      },
+    }),
+    [dark, colors],
+  );
+}
