@@ -6,6 +6,7 @@ from apiflask import APIFlask
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 
+from portolan.auth.access import configure_authentication
 from portolan.core.database import db
 from portolan.core.error_handlers import register_error_handlers
 from portolan.core.events import socketio
@@ -37,6 +38,7 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
 
     configure_database(app, settings)
     configure_mail(app, settings.mail)
+    configure_authentication(app, settings)
     configure_openapi(app)
     register_error_handlers(app)
     socketio.init_app(

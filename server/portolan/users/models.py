@@ -36,6 +36,12 @@ class User(Base):
     biometrics_enabled: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
 
+    password_hash: Mapped[str | None]
+    email_verified_at: Mapped[datetime | None]
+    suspended_at: Mapped[datetime | None]
+    deletion_requested_at: Mapped[datetime | None]
+    deleted_at: Mapped[datetime | None]
+
     kyc_status: Mapped[KycStatus] = mapped_column(default=KycStatus.NONE)
     kyc_reason: Mapped[str | None]
     legal_name: Mapped[str | None]
