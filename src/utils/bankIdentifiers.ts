@@ -1,16 +1,14 @@
-import { isValidBIC, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
+import { countrySpecs, isValidBIC, isValidIBAN } from 'ibantools';
 
 // Whitespace, hyphens, and the zero-width and direction marks that PDFs add to copied text.
 const SEPARATOR_PATTERN = /[\s\-\u200B-\u200F\u202A-\u202E\u2060]/g;
 
 // The IBAN registry allows letters at positions where ibantools 4.5 accepts only digits.
-const WIDENED_IBAN_PATTERNS = [
-  /^BR\d{2}[A-Z\d]{8}\d{15}[A-Z][A-Z\d]$/,
-  /^BY\d{2}[A-Z\d]{4}\d{4}[A-Z\d]{16}$/,
-  /^DO\d{2}[A-Z\d]{4}\d{20}$/,
-  /^PK\d{2}[A-Z]{4}[A-Z\d]{16}$/,
-  /^PS\d{2}[A-Z]{4}[A-Z\d]{21}$/,
-];
+countrySpecs.BR.bban_regexp = '^[A-Z0-9]{8}[0-9]{15}[A-Z][A-Z0-9]$';
+countrySpecs.BY.bban_regexp = '^[A-Z0-9]{4}[0-9]{4}[A-Z0-9]{16}$';
+countrySpecs.DO.bban_regexp = '^[A-Z0-9]{4}[0-9]{20}$';
+countrySpecs.PK.bban_regexp = '^[A-Z]{4}[A-Z0-9]{16}$';
+countrySpecs.PS.bban_regexp = '^[A-Z]{4}[A-Z0-9]{21}$';
 
 export function normalizeBic(text: string): string {
   return text.replace(SEPARATOR_PATTERN, '').toUpperCase();
@@ -25,14 +23,7 @@ export function normalizeIban(text: string): string {
 }
 
 export function isValidIban(text: string): boolean {
-  const iban = normalizeIban(text);
-  const hasWidenedFormat = WIDENED_IBAN_PATTERNS.some((pattern) =>
-    pattern.test(iban),
-  );
-  return validateIBAN(iban).errorCodes.every(
-    (errorCode) =>
-      hasWidenedFormat && errorCode === ValidationErrorsIBAN.WrongBBANFormat,
-  );
+  return isValidIBAN(normalizeIban(text));
 }
 
 export function isValidBic(text: string): boolean {

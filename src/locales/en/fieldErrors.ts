@@ -4,6 +4,8 @@ export const fieldErrors = {
   required: 'Fill in this field.',
   selection_required: 'Choose an option.',
   consent_required: 'Tick this box to continue.',
+  too_short: 'This is too short.',
+  too_small: 'Enter an amount above zero.',
   too_long: 'This is too long.',
   max_length: 'Use at most {{count}} characters.',
   invalid_amount: 'Enter the amount as a number.',

@@ -19,6 +19,10 @@ describe('IBAN', () => {
     expect(isValidIban('DE89#370400440532013000')).toBe(false);
   });
 
+  it('accepts letters in a Pakistani account number', () => {
+    expect(isValidIban('PK17HABB00000000123456XY')).toBe(true);
+  });
+
   it('rejects a wrong checksum', () => {
     expect(isValidIban('DE88370400440532013000')).toBe(false);
   });
