@@ -7,6 +7,7 @@ from flask_migrate import Migrate
 from sqlalchemy import make_url
 
 from portolan.auth.access import configure_authentication
+from portolan.auth.rate_limits import configure_rate_limits
 from portolan.core.database import db
 from portolan.core.error_handlers import register_error_handlers
 from portolan.core.events import socketio
@@ -48,6 +49,7 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
         channel=f"{settings.redis_key_prefix}:socketio",
         transports=["websocket"],
     )
+    configure_rate_limits(app, settings)
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.cli.add_command(ops_group)

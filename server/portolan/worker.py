@@ -5,11 +5,22 @@ from typing import Any
 from celery import Celery, Task
 from flask import Flask
 
+from portolan.accounts.tasks import poll_account_entries
+from portolan.auth.tasks import delete_expired_credentials
+from portolan.bank_transfers.tasks import poll_bank_transfers
 from portolan.core.settings import Settings
+from portolan.kyc.tasks import poll_verifications
 from portolan.outbox.tasks import process_due_messages
+from portolan.rates.tasks import refresh_coin_prices, refresh_reference_rates
 
 TASK_INTERVAL_SECONDS = [
     (process_due_messages, 5),
+    (poll_bank_transfers, 30),
+    (poll_account_entries, 60),
+    (poll_verifications, 30),
+    (delete_expired_credentials, 3600),
+    (refresh_coin_prices, 60),
+    (refresh_reference_rates, 60),
 ]
 
 

@@ -59,7 +59,12 @@ class Device(Base):
     is_sign_up_device: Mapped[bool] = mapped_column(default=False)
     verified_at: Mapped[datetime | None]
     revoked_at: Mapped[datetime | None]
+    last_active_at: Mapped[datetime] = mapped_column(default=get_now)
     created_at: Mapped[CreatedAt]
+
+    @property
+    def is_verified(self) -> bool:
+        return self.verified_at is not None
 
 
 class AuthSession(Base):
@@ -71,5 +76,6 @@ class AuthSession(Base):
     device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"), index=True)
     refresh_token_id: Mapped[UUID] = mapped_column(default=uuid4)
     previous_refresh_token_id: Mapped[UUID | None]
-    refreshed_at: Mapped[datetime] = mapped_column(default=get_now)
+    refreshed_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
+    socket_ids: Mapped[list[str]] = mapped_column(default=list)
     created_at: Mapped[CreatedAt]

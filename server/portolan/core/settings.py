@@ -35,6 +35,19 @@ class MailSettings(BaseModel):
     sender: str
 
 
+class RateLimitSettings(BaseModel):
+    """Limits in Flask-Limiter's notation."""
+
+    member: str = "3000/minute"
+    """All requests of one signed-in user. A batch posts one signature per row."""
+    address: str = "60/minute;600/hour"
+    """All signed-out /auth requests from one IP address."""
+    attempts: str = "10/minute;60/hour"
+    """Passwords, codes and ID photos, per route and per email or user."""
+    codes: str = "5/15 minutes;20/day"
+    """Requests for a one-time code, per route and per email or user."""
+
+
 class Settings(BaseSettings):
     model_config = SettingsConfigDict(
         env_nested_delimiter="__", hide_input_in_errors=True
@@ -47,6 +60,9 @@ class Settings(BaseSettings):
     encryption_key: SecretStr
     """A Fernet key, which protects ID photos and queued mail."""
     storage_url: str
+    trusted_proxy_count: int = Field(default=0, ge=0)
+    """The number of reverse proxies that append to X-Forwarded-For."""
+    rate_limits: RateLimitSettings = RateLimitSettings()
     mail: MailSettings
     fiat_partner: PartnerSettings
     verification_partner: PartnerSettings

@@ -20,6 +20,8 @@ from portolan.ops.models import AuditRecord
 CommandResult = ResponseModel | Sequence[ResponseModel]
 CommandFunction = Callable[..., CommandResult]
 
+email_option = click.option("--email", required=True, help="The member's email.")
+
 
 def register_command(
     group: AppGroup, name: str

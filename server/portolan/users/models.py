@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, time
 from enum import StrEnum, auto
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -55,10 +55,28 @@ class User(Base):
     hold_ends_at: Mapped[datetime | None]
 
     @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
+    def is_email_verified(self) -> bool:
+        return self.email_verified_at is not None
+
+    @property
+    def active_hold_ends_at(self) -> datetime | None:
+        is_active = self.hold_ends_at is not None and self.hold_ends_at > get_now()
+        return self.hold_ends_at if is_active else None
+
+    @property
     def holder_name(self) -> str | None:
         """The name in which the user's accounts are held."""
         return self.company_name if self.type is UserType.BUSINESS else self.legal_name
 
+    def get_booking_date(self, timestamp: datetime) -> date:
+        return timestamp.astimezone(ZoneInfo(self.time_zone)).date()
+
     def get_current_date(self) -> date:
-        """Return the booking date of anything that the user posts now."""
-        return get_now().astimezone(ZoneInfo(self.time_zone)).date()
+        return self.get_booking_date(get_now())
+
+    def get_start_of_day(self, booking_date: date) -> datetime:
+        return datetime.combine(booking_date, time.min, ZoneInfo(self.time_zone))

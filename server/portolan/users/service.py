@@ -11,8 +11,12 @@ def get_user(user_id: UUID) -> User:
     return db.session.get_one(User, user_id)
 
 
+def find_user_by_email(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email == email.strip().lower()))
+
+
 def get_user_by_email(email: str) -> User:
-    user = db.session.scalar(select(User).where(User.email == email.strip().lower()))
+    user = find_user_by_email(email)
     if user is None:
         raise NotFoundError("user", email)
     return user
@@ -30,3 +34,7 @@ def lock_user(user_id: UUID) -> User:
     return db.session.scalars(
         select(User).where(User.id == user_id).with_for_update(key_share=True)
     ).one()
+
+
+def lock_user_by_email(email: str) -> User:
+    return lock_user(get_user_by_email(email).id)

@@ -1,0 +1,76 @@
+"""Webhooks arrive twice, out of order or never, so each one only triggers a read."""
+
+from collections.abc import Callable
+from typing import Any
+
+from pydantic import BaseModel, ValidationError
+from sqlalchemy.dialects.postgresql import insert
+from standardwebhooks import Webhook, WebhookVerificationError
+
+from portolan.accounts.entries import sync_account_entries
+from portolan.bank_transfers.service import sync_bank_transfer
+from portolan.core.clock import get_now
+from portolan.core.database import db
+from portolan.core.errors import ApiError
+from portolan.core.settings import PartnerSettings, get_settings
+from portolan.kyc.decisions import sync_verification
+from portolan.outbox.service import enqueue_message, handlers, register_handler
+from portolan.webhooks.models import WebhookEvent
+
+# Each handler takes the resource ID and is registered with the outbox.
+EVENT_HANDLERS: dict[tuple[str, str], Callable[[Any], None]] = {
+    ("fiat", "transfer.updated"): sync_bank_transfer,
+    ("fiat", "account.updated"): sync_account_entries,
+    ("verification", "verification.updated"): sync_verification,
+}
+
+
+class InvalidWebhookError(ApiError):
+    status_code = 400
+    code = "webhook_invalid"
+
+
+class EventData(BaseModel):
+    id: str
+
+
+class EventBody(BaseModel):
+    type: str
+    data: EventData
+
+
+def receive_webhook(partner: str, raw_body: bytes, headers: dict[str, str]) -> None:
+    """Verify and store an event. headers has lower-case names."""
+    settings: PartnerSettings = getattr(get_settings(), f"{partner}_partner")
+    try:
+        body = EventBody.model_validate(
+            Webhook(settings.webhook_secret.get_secret_value()).verify(
+                raw_body, headers
+            )
+        )
+    except (WebhookVerificationError, ValidationError, ValueError) as error:
+        raise InvalidWebhookError(
+            f"the signature or body from partner={partner} is invalid"
+        ) from error
+    new_event_id = db.session.scalar(
+        insert(WebhookEvent)
+        .values(
+            partner=partner,
+            id=headers["webhook-id"],
+            type=body.type,
+            resource_id=body.data.id,
+        )
+        .on_conflict_do_nothing()
+        .returning(WebhookEvent.id)
+    )
+    if new_event_id:
+        enqueue_message(process_webhook, partner, new_event_id)
+
+
+@register_handler
+def process_webhook(partner: str, event_id: str) -> None:
+    event = db.session.get_one(WebhookEvent, (partner, event_id))
+    if handler := EVENT_HANDLERS.get((partner, event.type)):
+        # The registered form of the handler converts resource_id to its parameter type.
+        handlers[handler.__name__](event.resource_id)
+    event.processed_at = get_now()
