@@ -30,7 +30,7 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
         version="1",
         spec_path=None,
         docs_path=None,
-        static_folder=None,
+        static_folder=None,  # type: ignore[arg-type]  # Flask accepts None.
     )
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
     app.extensions["settings"] = settings
@@ -47,7 +47,6 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
         async_mode="gevent",
         message_queue=settings.redis_url.get_secret_value(),
         channel=f"{settings.redis_key_prefix}:socketio",
-        transports=["websocket"],
     )
     configure_rate_limits(app, settings)
     for blueprint in BLUEPRINTS:

@@ -30,7 +30,7 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery_app = Celery(app.name, task_cls=FlaskTask)
+    celery_app: Celery = Celery(app.name, task_cls=FlaskTask)
     celery_app.set_default()
     celery_app.conf.update(
         broker_url=settings.redis_url.get_secret_value(),

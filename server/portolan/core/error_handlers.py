@@ -3,7 +3,7 @@
 from http import HTTPStatus
 
 from apiflask import APIFlask, HTTPError
-from flask.typing import ResponseReturnValue
+from apiflask.types import ResponseReturnValueType
 from pydantic import ValidationError
 
 from portolan.core.errors import ApiError, ValidationFailedError
@@ -27,11 +27,11 @@ def convert_validation_error(error: ValidationError) -> ValidationFailedError:
     return ValidationFailedError("; ".join(messages), fields)
 
 
-def handle_api_error(error: ApiError) -> ResponseReturnValue:
+def handle_api_error(error: ApiError) -> tuple[dict[str, object], int]:
     return ErrorBody.from_error(error).model_dump(mode="json"), error.status_code
 
 
-def handle_http_error(error: HTTPError) -> ResponseReturnValue:
+def handle_http_error(error: HTTPError) -> ResponseReturnValueType:
     if isinstance(error.__cause__, ValidationError):
         return handle_api_error(convert_validation_error(error.__cause__))
     status = HTTPStatus(error.status_code)

@@ -7,7 +7,7 @@ from flask_socketio import SocketIO
 from portolan.core.database import call_after_commit
 from portolan.core.schemas import ResponseModel
 
-socketio = SocketIO()
+socketio = SocketIO(transports=["websocket"])  # type: ignore[call-arg]  # Missing in the stubs.
 
 
 class ResourceChange(ResponseModel):
@@ -26,6 +26,7 @@ def publish_event(user_id: UUID, event_name: str, payload: ResponseModel) -> Non
     )
 
 
-def publish_change(user_id: UUID, tag: str) -> None:
-    """Tell the user's devices to refetch the routes with this OpenAPI tag."""
-    publish_event(user_id, "resource.changed", ResourceChange(tag=tag))
+def publish_change(user_id: UUID, *tags: str) -> None:
+    """Tell the user's devices to refetch the routes with these OpenAPI tags."""
+    for tag in tags:
+        publish_event(user_id, "resource.changed", ResourceChange(tag=tag))

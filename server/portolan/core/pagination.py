@@ -12,10 +12,12 @@ from portolan.core.schemas import RequestModel
 
 MAX_PAGE_SIZE = 100
 
+PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
+
 
 class PageQuery(RequestModel):
     cursor: str | None = None
-    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = 50
+    limit: PageSize = 50
 
 
 class PageRow(Protocol):

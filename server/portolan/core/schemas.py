@@ -74,6 +74,10 @@ CleanText = BeforeValidator(clean_string_value)
 
 Name = Annotated[str, StringConstraints(min_length=1, max_length=70), CleanText]
 Reference = Annotated[str, StringConstraints(max_length=140), CleanText]
+SearchText = Annotated[str, StringConstraints(max_length=140), CleanText]
+UppercaseCode = Annotated[
+    str, StringConstraints(to_upper=True, min_length=1, max_length=16), CleanText
+]
 AssetId = Annotated[
     str, StringConstraints(pattern=r"^[A-Za-z0-9._-]{2,48}(:[a-z]{2,16})?$")
 ]

@@ -2,7 +2,15 @@
 
 from flask.cli import AppGroup
 
-from portolan.ops import accounts, assets, capabilities, devices, invitations, users, verifications
+from portolan.ops import (
+    accounts,
+    assets,
+    capabilities,
+    devices,
+    invitations,
+    users,
+    verifications,
+)
 
 ops_group = AppGroup(
     "ops", help="Back-office commands. Each one writes an audit record."

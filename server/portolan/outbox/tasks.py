@@ -1,5 +1,7 @@
 import logging
+from collections.abc import Callable, Iterable
 from datetime import timedelta
+from typing import TypeVar
 from uuid import UUID
 
 from celery import shared_task
@@ -14,6 +16,9 @@ logger = logging.getLogger(__name__)
 
 MAX_BACKOFF_EXPONENT = 8
 RETRY_BATCH_SIZE = 500
+FAN_OUT_EXPIRY_SECONDS = 600
+
+ArgumentT = TypeVar("ArgumentT", UUID, str)
 
 
 @shared_task(name=PROCESS_TASK_NAME)
@@ -71,3 +76,22 @@ def process_due_messages() -> None:
     for message_id in list_due_message_ids():
         process_message.run(str(message_id))
         db.session.close()
+
+
+@shared_task
+def run_handler(handler_name: str, argument: str) -> None:
+    handlers[handler_name](argument)
+    db.session.commit()
+
+
+def fan_out_handler(
+    handler: Callable[[ArgumentT], None], arguments: Iterable[ArgumentT]
+) -> None:
+    """Run handler once per argument, each in its own task, with no outbox row and no retry.
+
+    For periodic tasks, whose next run repeats whatever failed or expired.
+    """
+    for argument in arguments:
+        run_handler.apply_async(
+            (handler.__name__, str(argument)), expires=FAN_OUT_EXPIRY_SECONDS
+        )

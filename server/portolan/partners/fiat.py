@@ -39,6 +39,7 @@ class AccountEntry(PartnerModel):
     """Money that arrived from another bank: a deposit, or the return of a transfer."""
 
     id: str
+    rail: str
     amount: StrictAmount
     sender: Party
     reference: str

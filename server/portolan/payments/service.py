@@ -1,0 +1,114 @@
+"""Turns a quote into a transaction, exactly once. All outgoing money passes through here."""
+
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from portolan.bank_transfers.quoting import normalize_bank_reference
+from portolan.capabilities.context import MemberContext
+from portolan.core.clock import get_now
+from portolan.core.database import db
+from portolan.core.errors import NotFoundError
+from portolan.payments.channels import CHANNEL_HANDLERS
+from portolan.quotes.checks import check_quotes
+from portolan.quotes.errors import (
+    QuoteExpiredError,
+    QuoteUsedError,
+    SupplierChangedError,
+)
+from portolan.quotes.models import Quote
+from portolan.suppliers.models import Supplier
+from portolan.transactions.models import Channel, Direction, Transaction
+from portolan.transactions.service import get_transaction
+from portolan.users.service import lock_user
+
+SELECT_QUOTE = (
+    select(Quote, Transaction.id, Supplier.version)
+    .outerjoin(Transaction, Transaction.quote_id == Quote.id)
+    .outerjoin(Supplier, Supplier.id == Quote.supplier_id)
+    .where(Quote.id == bindparam("quote_id"), Quote.user_id == bindparam("user_id"))
+)
+
+
+def create_payment(
+    user_id: UUID,
+    quote_id: UUID,
+    reference: str | None = None,
+    batch_row_id: UUID | None = None,
+) -> Transaction:
+    """Confirm a quote. Repeating the call returns the same transaction, even after expiry."""
+    user = lock_user(user_id)
+    row = db.session.execute(
+        SELECT_QUOTE, {"quote_id": quote_id, "user_id": user_id}
+    ).first()
+    if row is None:
+        raise NotFoundError("quote", quote_id)
+    quote, transaction_id, supplier_version = row
+    reference = resolve_reference(quote, reference)
+
+    if transaction_id:
+        transaction = get_transaction(user_id, transaction_id)
+        if transaction.reference != reference:
+            raise QuoteUsedError(
+                f"quote_id={quote_id} was confirmed with another reference",
+                transaction_id=transaction_id,
+            )
+        return transaction
+
+    if quote.expires_at <= get_now():
+        raise QuoteExpiredError(
+            f"quote_id={quote_id} expired at {quote.expires_at.isoformat()}"
+        )
+    if quote.supplier_version != supplier_version:
+        raise SupplierChangedError(
+            f"supplier_id={quote.supplier_id} changed after quote_id={quote_id}"
+        )
+    check_quotes(MemberContext(user), [quote])
+
+    transaction = build_transaction(quote, reference, batch_row_id)
+    CHANNEL_HANDLERS[quote.channel].start_transaction(user, quote, transaction)
+    return transaction
+
+
+def resolve_reference(quote: Quote, reference: str | None) -> str:
+    if reference is None:
+        return quote.reference
+    return (
+        normalize_bank_reference(reference)
+        if quote.channel is Channel.BANK
+        else reference
+    )
+
+
+def build_transaction(
+    quote: Quote, reference: str, batch_row_id: UUID | None
+) -> Transaction:
+    return Transaction(
+        kind=quote.kind,
+        direction=Direction.INTERNAL if quote.destination_account_id else Direction.OUT,
+        channel=quote.channel,
+        rail=quote.rail,
+        account_id=quote.account_id,
+        destination_account_id=quote.destination_account_id,
+        amount=quote.amount_in,
+        currency=quote.from_asset,
+        fee=quote.fee,
+        conversion_cost=quote.conversion_cost,
+        amount_out=quote.amount_out,
+        currency_out=quote.to_asset,
+        rate=quote.rate,
+        mid_rate=quote.mid_rate,
+        limit_amount=quote.limit_amount,
+        limit_currency=quote.limit_currency,
+        counterparty=quote.counterparty,
+        reference=reference,
+        arrival_estimate=quote.arrival_estimate,
+        quote_id=quote.id,
+        supplier_id=quote.supplier_id,
+        wallet_id=quote.wallet_id,
+        vault_id=quote.vault_id,
+        batch_row_id=batch_row_id,
+        charges=quote.charges,
+        max_network_fee=quote.network_fee,
+        network_fee_currency=quote.network_fee_currency,
+    )

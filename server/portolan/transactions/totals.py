@@ -1,0 +1,107 @@
+"""Maintains daily_totals, so that the Activity summary does not read every posting."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ColumnElement,
+    Insert,
+    Integer,
+    Select,
+    bindparam,
+    case,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from portolan.core.database import db
+from portolan.ledger.models import EntryType, LedgerEntry
+from portolan.transactions.models import DailyTotal, Direction, Transaction
+
+SUM_NAMES = ("money_in", "money_out", "conversion_cost")
+
+
+def select_entry_totals(sign: ColumnElement[int] | int = 1) -> Select[*tuple[Any, ...]]:
+    """Select the columns of daily_totals from the ledger."""
+    is_external = Transaction.direction != Direction.INTERNAL
+    is_inflow = is_external & (LedgerEntry.type == EntryType.CREDIT)
+    is_outflow = (
+        is_external
+        & (LedgerEntry.type != EntryType.CREDIT)
+        & (LedgerEntry.type != EntryType.REFUND)
+    )
+    refunded = aliased(Transaction)
+    refunded_cost = select(refunded.conversion_cost).where(
+        refunded.id == Transaction.related_transaction_id
+    )
+    conversion_cost = case(
+        (LedgerEntry.type == EntryType.DEBIT, Transaction.conversion_cost),
+        (LedgerEntry.type == EntryType.REVERSAL, -Transaction.conversion_cost),
+        (LedgerEntry.type == EntryType.REFUND, -refunded_cost.scalar_subquery()),
+        else_=0,
+    )
+    key_columns = (
+        Transaction.user_id,
+        LedgerEntry.booking_date,
+        LedgerEntry.asset_id,
+        Transaction.currency,
+        Transaction.currency_out,
+        Transaction.direction,
+        Transaction.status,
+    )
+    return (
+        select(*key_columns)
+        .add_columns(
+            (func.sum(case((is_inflow, LedgerEntry.amount), else_=0)) * sign).label(
+                "money_in"
+            ),
+            (func.sum(case((is_outflow, -LedgerEntry.amount), else_=0)) * sign).label(
+                "money_out"
+            ),
+            (func.sum(conversion_cost) * sign).label("conversion_cost"),
+        )
+        .join_from(Transaction, LedgerEntry)
+        .where(LedgerEntry.account_id.is_not(None))
+        .group_by(*key_columns)
+    )
+
+
+def build_upsert(*conditions: ColumnElement[bool]) -> Insert:
+    entry_totals = select_entry_totals(bindparam("sign", type_=Integer)).where(
+        Transaction.id == bindparam("transaction_id"), *conditions
+    )
+    statement = insert(DailyTotal).from_select(
+        entry_totals.selected_columns.keys(), entry_totals
+    )
+    return statement.on_conflict_do_update(
+        constraint="pk_daily_totals",
+        set_={
+            name: statement.table.c[name] + statement.excluded[name]
+            for name in SUM_NAMES
+        },
+    ).execution_options(dml_strategy="raw")
+
+
+UPSERT_TRANSACTION = build_upsert()
+UPSERT_POSTING = build_upsert(LedgerEntry.posting_id == bindparam("posting_id"))
+
+
+def add_posting_to_totals(transaction_id: UUID, posting_id: UUID) -> None:
+    db.session.execute(
+        UPSERT_POSTING,
+        {"transaction_id": transaction_id, "posting_id": posting_id, "sign": 1},
+    )
+
+
+def add_transaction_to_totals(transaction_id: UUID) -> None:
+    db.session.execute(
+        UPSERT_TRANSACTION, {"transaction_id": transaction_id, "sign": 1}
+    )
+
+
+def subtract_transaction_from_totals(transaction_id: UUID) -> None:
+    db.session.execute(
+        UPSERT_TRANSACTION, {"transaction_id": transaction_id, "sign": -1}
+    )
