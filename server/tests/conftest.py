@@ -17,7 +17,7 @@ from portolan.core.events import socketio
 from portolan.mail.service import mail
 from portolan.partners.registry import create_partners
 
-pytest_plugins = ["tests.support.sandbox"]
+pytest_plugins = ["tests.support.members", "tests.support.sandbox"]
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, database=None
