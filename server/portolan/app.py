@@ -65,6 +65,8 @@ def configure_database(app: APIFlask, settings: Settings) -> None:
         "hide_parameters": True,
         "pool_size": 10,
         "max_overflow": 0,
+        # JIT compilation takes longer than any of our queries.
+        "connect_args": {"options": "-c jit=off"},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

@@ -8,7 +8,7 @@ from portolan.accounts.service import set_account_status
 from portolan.core.schemas import Amount, ResponseModel
 from portolan.ledger.models import AccountStatus
 from portolan.ledger.service import get_open_accounts
-from portolan.ops.command import register_command
+from portolan.ops.command import email_option, register_command
 from portolan.users.models import User
 from portolan.users.service import get_user_by_email, lock_user
 
@@ -28,7 +28,7 @@ class SenderList(ResponseModel):
 
 
 @register_command(group, "list")
-@click.option("--email", required=True)
+@email_option
 def list_accounts(email: str) -> list[AccountState]:
     """List a member's fiat, wallet and vault balances."""
     accounts = get_open_accounts(get_user_by_email(email).id)
@@ -36,7 +36,7 @@ def list_accounts(email: str) -> list[AccountState]:
 
 
 @register_command(group, "freeze")
-@click.option("--email", required=True)
+@email_option
 @click.option("--currency", required=True)
 def freeze_account(email: str, currency: str) -> AccountState:
     """Block outgoing money. The account still receives and shows its balance."""
@@ -44,7 +44,7 @@ def freeze_account(email: str, currency: str) -> AccountState:
 
 
 @register_command(group, "unfreeze")
-@click.option("--email", required=True)
+@email_option
 @click.option("--currency", required=True)
 def unfreeze_account(email: str, currency: str) -> AccountState:
     """Allow outgoing money again."""
@@ -59,7 +59,7 @@ def change_status(email: str, currency: str, status: AccountStatus) -> AccountSt
 
 
 @register_command(sender_group, "permit")
-@click.option("--email", required=True)
+@email_option
 @click.option("--name", required=True, help="The sender's name as its bank states it.")
 def permit_sender(email: str, name: str) -> SenderList:
     """Credit future transfers from a sender instead of returning them."""
@@ -69,7 +69,7 @@ def permit_sender(email: str, name: str) -> SenderList:
 
 
 @register_command(sender_group, "remove")
-@click.option("--email", required=True)
+@email_option
 @click.option("--name", required=True)
 def remove_sender(email: str, name: str) -> SenderList:
     """Return future transfers from a sender."""
@@ -79,7 +79,7 @@ def remove_sender(email: str, name: str) -> SenderList:
 
 
 @register_command(sender_group, "list")
-@click.option("--email", required=True)
+@email_option
 def list_senders(email: str) -> SenderList:
     """List a member's permitted senders."""
     return describe_senders(get_user_by_email(email))

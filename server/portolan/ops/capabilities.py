@@ -11,7 +11,7 @@ from portolan.capabilities.schemas import (
     RailRequest,
     RailResponse,
 )
-from portolan.ops.command import register_command
+from portolan.ops.command import email_option, register_command
 from portolan.users.service import get_user_by_email, lock_user
 
 group = AppGroup("capability", help="What a member may send and receive.")
@@ -23,7 +23,7 @@ def split_codes(text: str) -> list[str]:
 
 
 @register_command(group, "set")
-@click.option("--email", required=True)
+@email_option
 @click.option(
     "--rail", required=True, help="SEPA, SWIFT, ONCHAIN, RAMP or an added rail."
 )
@@ -45,14 +45,14 @@ def set_capability(
 
 
 @register_command(group, "list")
-@click.option("--email", required=True)
+@email_option
 def list_capabilities(email: str) -> list[CapabilityResponse]:
     """List a member's capabilities."""
     return service.describe_capabilities(get_user_by_email(email))
 
 
 @register_command(group, "remove")
-@click.option("--email", required=True)
+@email_option
 @click.option("--rail", required=True)
 @click.option("--currency", required=True)
 def remove_capability(email: str, rail: str, currency: str) -> list[CapabilityResponse]:
