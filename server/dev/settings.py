@@ -3,7 +3,12 @@
 import os
 from typing import Any
 
+from dotenv import load_dotenv
+
+from dev.paths import ROOT_DIRECTORY
 from portolan.core.settings import Settings
+
+load_dotenv(ROOT_DIRECTORY / ".env")
 
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/portolan_dev"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
@@ -11,8 +16,9 @@ SANDBOX_API_KEY = "sandbox-api-key"
 WEBHOOK_SECRET = "whsec_cG9ydG9sYW4tc2FuZGJveC13ZWJob29rcw=="
 
 
-def create_dev_settings(**overrides: Any) -> Settings:
-    sandbox_url = os.environ.get("SANDBOX_URL", "http://127.0.0.1:8001")
+def create_dev_settings(
+    sandbox_url: str = "http://127.0.0.1:8001", smtp_port: int = 8025, **overrides: Any
+) -> Settings:
     credentials = {"api_key": SANDBOX_API_KEY, "webhook_secret": WEBHOOK_SECRET}
     values: dict[str, Any] = {
         "database_url": os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL),
@@ -23,7 +29,7 @@ def create_dev_settings(**overrides: Any) -> Settings:
         "storage_url": "../.dev/files",
         "mail": {
             "host": "127.0.0.1",
-            "port": 8025,
+            "port": smtp_port,
             "use_tls": False,
             "sender": "hello@portolan.example",
         },

@@ -60,12 +60,10 @@ def run_node(chain: LocalChain, state_directory: Path | None) -> Iterator[None]:
     if state_directory:
         options["state"] = state_directory / f"{chain.network}.json"
     arguments = [f"--{name}={value}" for name, value in options.items()]
-    # Its own session shields the node from Ctrl-C, so that it outlives its clients.
     process = subprocess.Popen(
         [NODE_BIN_DIRECTORY / "anvil", "--quiet", *arguments],
         stdin=subprocess.DEVNULL,
         stdout=subprocess.PIPE,
-        start_new_session=state_directory is not None,
     )
     try:
         wait_until(chain.web3.is_connected, f"starting Anvil on port={chain.port}")

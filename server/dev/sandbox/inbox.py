@@ -1,11 +1,14 @@
-"""An SMTP handler that stores every message and prints its one-time code."""
+"""An SMTP handler that stores every message and logs its one-time code."""
 
+import logging
 import re
 from email import message_from_bytes, policy
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from dev.sandbox.store import Record, Store
+
+logger = logging.getLogger(__name__)
 
 
 class MailRecord(Record):
@@ -34,5 +37,5 @@ class InboxHandler:
                     MailRecord(email=recipient.lower(), subject=subject, text=text)
                 )
             suffix = f" (code {code_match[0]})" if code_match else ""
-            print(f"Mail to {recipient}: {subject}{suffix}")
+            logger.info("Mail to %s: %s%s", recipient, subject, suffix)
         return "250 OK"

@@ -1,6 +1,7 @@
 """The verification partner. It keeps a digest of each request, not the ID photo."""
 
 import hashlib
+import logging
 from uuid import UUID
 
 from werkzeug.exceptions import NotFound
@@ -9,6 +10,8 @@ from dev.sandbox.errors import RefusalError
 from dev.sandbox.store import Record, Store
 from dev.sandbox.webhooks import WebhookQueue
 from portolan.partners.verification import VerificationRequest, VerificationStatus
+
+logger = logging.getLogger(__name__)
 
 JPEG_BASE64_PREFIX = "/9j/"
 
@@ -56,6 +59,11 @@ class Verifications:
         status: VerificationStatus,
         reason: str | None = None,
     ) -> VerificationRecord:
+        if status == VerificationStatus.VERIFIED:
+            logger.info(
+                "Verified. To add money, run: npm run dev:fund -- %s",
+                verification.email,
+            )
         verification.status = status
         is_rejected = status == VerificationStatus.REJECTED
         verification.reason = (reason or "document_unreadable") if is_rejected else None
