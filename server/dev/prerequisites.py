@@ -34,9 +34,8 @@ def check_postgresql(database_url: str) -> None:
             f"Cannot use PostgreSQL. Start it, or correct DATABASE_URL in .env. ({cause})"
         )
     if limited_role:
-        sys.exit(
-            f'The role cannot create databases. Run in psql: ALTER ROLE "{limited_role[0]}" CREATEDB'
-        )
+        statement = f'ALTER ROLE "{limited_role[0]}" CREATEDB'
+        sys.exit(f"The role cannot create databases. Run in psql: {statement}")
 
 
 def check_free_ports(settings: StackSettings) -> None:

@@ -11,7 +11,7 @@ from pathlib import Path
 
 import httpx
 
-from dev.paths import NODE_BIN_DIRECTORY, SERVER_DIRECTORY
+from dev.paths import NODE_BIN_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY
 from dev.polling import wait_until
 from dev.stack_settings import StackSettings
 
