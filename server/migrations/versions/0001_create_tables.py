@@ -47,21 +47,6 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
-        "audit_records",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("operator", sa.Text(), nullable=False),
-        sa.Column("command", sa.Text(), nullable=False),
-        sa.Column("arguments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_records")),
-    )
-    op.create_index(
-        op.f("ix_audit_records_created_at"),
-        "audit_records",
-        ["created_at"],
-        unique=False,
-    )
-    op.create_table(
         "network_cursors",
         sa.Column("network", sa.Text(), nullable=False),
         sa.Column("block_number", sa.BigInteger(), nullable=False),
@@ -183,6 +168,49 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("invitation_id", name=op.f("uq_users_invitation_id")),
+    )
+    op.create_table(
+        "audit_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("operator", sa.Text(), nullable=False),
+        sa.Column("command", sa.Text(), nullable=False),
+        sa.Column("arguments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_records_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_records")),
+    )
+    op.create_index(
+        op.f("ix_audit_records_created_at"),
+        "audit_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_records_user_id"), "audit_records", ["user_id"], unique=False
+    )
+    op.create_table(
+        "batches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "confirmed_review_hashes", postgresql.ARRAY(sa.Text()), nullable=False
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_batches_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_batches")),
+    )
+    op.create_index(
+        op.f("ix_batches_user_id_created_at_id"),
+        "batches",
+        ["user_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "capabilities",
@@ -894,6 +922,40 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "batch_rows",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("batch_id", sa.Uuid(), nullable=False),
+        sa.Column("row_number", sa.Integer(), nullable=False),
+        sa.Column("recipient", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("amount", sa.Numeric(), nullable=True),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column(
+            "import_errors", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("from_asset", sa.Text(), nullable=True),
+        sa.Column("rail", sa.Text(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["batch_id"],
+            ["batches.id"],
+            name=op.f("fk_batch_rows_batch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["supplier_id"], ["suppliers.id"], name=op.f("fk_batch_rows_supplier_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_batch_rows_transaction_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_batch_rows")),
+        sa.UniqueConstraint(
+            "batch_id", "row_number", name=op.f("uq_batch_rows_batch_id_row_number")
+        ),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("posting_id", sa.Uuid(), nullable=False),
@@ -1073,6 +1135,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("account_id IS NOT NULL"),
     )
     op.drop_table("ledger_entries")
+    op.drop_table("batch_rows")
     op.drop_table("wallet_proofs")
     op.drop_table("wallet_challenges")
     op.drop_index(
@@ -1160,6 +1223,11 @@ def downgrade() -> None:
     op.drop_table("devices")
     op.drop_table("daily_totals")
     op.drop_table("capabilities")
+    op.drop_index(op.f("ix_batches_user_id_created_at_id"), table_name="batches")
+    op.drop_table("batches")
+    op.drop_index(op.f("ix_audit_records_user_id"), table_name="audit_records")
+    op.drop_index(op.f("ix_audit_records_created_at"), table_name="audit_records")
+    op.drop_table("audit_records")
     op.drop_table("users")
     op.drop_table("daily_rates")
     op.drop_table("webhook_events")
@@ -1170,6 +1238,4 @@ def downgrade() -> None:
     op.drop_table("outbox_messages")
     op.drop_table("one_time_codes")
     op.drop_table("network_cursors")
-    op.drop_index(op.f("ix_audit_records_created_at"), table_name="audit_records")
-    op.drop_table("audit_records")
     op.drop_table("assets")
