@@ -99,6 +99,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_rails")),
     )
     op.create_table(
+        "reconciliation_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("discrepancy_count", sa.Integer(), nullable=False),
+        sa.Column("skipped_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliation_runs")),
+    )
+    op.create_index(
+        op.f("ix_reconciliation_runs_created_at"),
+        "reconciliation_runs",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
         "webhook_events",
         sa.Column("partner", sa.Text(), nullable=False),
         sa.Column("id", sa.Text(), nullable=False),
@@ -107,6 +121,12 @@ def upgrade() -> None:
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("processed_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("partner", "id", name=op.f("pk_webhook_events")),
+    )
+    op.create_index(
+        op.f("ix_webhook_events_created_at"),
+        "webhook_events",
+        ["created_at"],
+        unique=False,
     )
     op.create_table(
         "daily_rates",
@@ -1230,7 +1250,12 @@ def downgrade() -> None:
     op.drop_table("audit_records")
     op.drop_table("users")
     op.drop_table("daily_rates")
+    op.drop_index(op.f("ix_webhook_events_created_at"), table_name="webhook_events")
     op.drop_table("webhook_events")
+    op.drop_index(
+        op.f("ix_reconciliation_runs_created_at"), table_name="reconciliation_runs"
+    )
+    op.drop_table("reconciliation_runs")
     op.drop_table("rails")
     op.drop_index(
         op.f("ix_outbox_messages_next_attempt_at"), table_name="outbox_messages"
