@@ -6,6 +6,7 @@ import { getCountryName } from '../services/countries';
 import { isTranslationKey, type Translate } from '../services/i18n';
 import {
   formatAmount,
+  formatCompactAmount,
   formatDecimal,
   formatPercent,
   getDisplaySymbol,
@@ -81,6 +82,11 @@ export function useFormatters() {
         assetId: string,
         options?: AmountFormatOptions,
       ) => formatAmount(amount, assetId, regionalFormat, options),
+      formatCompactAmount: (
+        amount: string,
+        assetId: string,
+        options?: AmountFormatOptions,
+      ) => formatCompactAmount(amount, assetId, regionalFormat, options),
       formatDecimal: (value: string, options?: DecimalFormatOptions) =>
         formatDecimal(value, regionalFormat, options),
       formatPercent: (ratio: string) => formatPercent(ratio, regionalFormat),

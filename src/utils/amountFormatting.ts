@@ -2,9 +2,12 @@ import type { RegionalFormat } from '../types/regionalFormat';
 import { compareAmounts, splitAmount } from './amounts';
 import { getAssetSymbol, isFiatAsset } from './assets';
 
+export const MASKED_AMOUNT = '••••••';
+
 const MINUS_SIGN = '\u2212';
 const NO_BREAK_SPACE = '\u00A0';
 const TOKEN_MIN_DECIMALS = 2;
+const COMPACT_SIGNIFICANT_DIGITS = 5;
 
 export interface DecimalFormatOptions {
   minDecimals?: number;
@@ -128,6 +131,28 @@ export function formatAmount(
     formatSign(amount, hasPlusSign) +
     (hasSymbol ? prefix + digits + suffix : digits)
   );
+}
+
+function getCompactDecimals(amount: string): number {
+  const { integer, fraction } = splitAmount(amount);
+  const decimals =
+    integer === '0'
+      ? fraction.search(/[1-9]/) + COMPACT_SIGNIFICANT_DIGITS
+      : COMPACT_SIGNIFICANT_DIGITS - integer.length;
+  return Math.max(decimals, TOKEN_MIN_DECIMALS);
+}
+
+/** Formats an amount for a list. Token fractions are truncated, and fiat amounts are exact. */
+export function formatCompactAmount(
+  amount: string,
+  assetId: string,
+  format: RegionalFormat,
+  options: AmountFormatOptions = {},
+): string {
+  const maxDecimals = isFiatAsset(assetId)
+    ? undefined
+    : getCompactDecimals(amount);
+  return formatAmount(amount, assetId, format, { maxDecimals, ...options });
 }
 
 /** Formats `ratio` ("0.05") as a rounded percentage ("5.00%"). */

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radii, sizes, type Tone } from '../../styles/theme';
+import { AmountText } from './AmountText';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -70,14 +71,14 @@ export function BalanceCard({
         }
         trailing={
           <>
-            <AppText
+            <AmountText
               variant="titleLarge"
               tone={valueTone}
               align="right"
               style={styles.value}
             >
               {value}
-            </AppText>
+            </AmountText>
             {caption ? (
               <AppText variant="bodySmall" tone="textSecondary" align="right">
                 {caption}

@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   usePreventRemove,
   type NavigationAction,
@@ -17,11 +18,15 @@ interface DiscardChangesGuardProps {
 export function DiscardChangesGuard({ hasChanges }: DiscardChangesGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
 
-  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+  // A later screen of the flow removes this one when the flow completes.
+  usePreventRemove(hasChanges && isFocused, ({ data }) =>
+    setBlockedAction(data.action),
+  );
 
   function discardChanges() {
     setBlockedAction(null);

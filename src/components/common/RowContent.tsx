@@ -12,6 +12,8 @@ export interface RowContentProps {
   titleTone?: Tone;
   titleVariant?: 'bodyLarge' | 'titleMedium';
   subtitle?: string | null;
+  /** A third line, which is never truncated. */
+  footnote?: string | null;
   /** Truncates the title and the subtitle. By default they wrap. */
   maxLines?: number;
   leading?: ReactNode;
@@ -26,6 +28,7 @@ export function RowContent({
   titleTone,
   titleVariant = 'bodyLarge',
   subtitle,
+  footnote,
   maxLines,
   leading,
   trailing,
@@ -54,6 +57,11 @@ export function RowContent({
               numberOfLines={maxLines}
             >
               {subtitle}
+            </AppText>
+          ) : null}
+          {footnote ? (
+            <AppText variant="bodySmall" tone="textSecondary">
+              {footnote}
             </AppText>
           ) : null}
         </View>

@@ -1,0 +1,113 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useTranslation } from '../../hooks/useTranslation';
+import {
+  useListTransactionPagesInfiniteQuery,
+  type TransactionFilters,
+} from '../../store/api/transactionPages';
+import { spacing } from '../../styles/theme';
+import {
+  insertDateHeadings,
+  type TransactionListEntry,
+} from '../../utils/transactions';
+import {
+  Notice,
+  OfflineNotice,
+  QueryContent,
+  ScreenList,
+  Skeleton,
+} from '../common';
+import { DateHeading } from './DateHeading';
+import { TransactionRow } from './TransactionRow';
+
+export interface TransactionListProps {
+  filters: TransactionFilters;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  emptyState: ReactNode;
+  /** Refetches the data of `header` on pull to refresh. */
+  onRefresh?: () => unknown;
+}
+
+function getEntryKey(entry: TransactionListEntry): string {
+  return typeof entry === 'string' ? entry : entry.id;
+}
+
+function getEntryType(entry: TransactionListEntry): string {
+  return typeof entry === 'string' ? 'heading' : 'row';
+}
+
+/** A paginated list, grouped by booking date, that fills a `Screen` with `isScrollable={false}`. */
+export function TransactionList({
+  filters,
+  header,
+  emptyState,
+  onRefresh,
+}: TransactionListProps) {
+  const { t } = useTranslation();
+  const query = useListTransactionPagesInfiniteQuery(filters);
+  const pages = query.currentData?.pages;
+  const accountId = filters.accountId ?? undefined;
+  const hasNextPage = pages !== undefined && query.hasNextPage;
+
+  const entries = useMemo(
+    () => insertDateHeadings(pages?.flatMap((page) => page.items) ?? []),
+    [pages],
+  );
+
+  const renderEntry = useCallback(
+    ({ item }: ListRenderItemInfo<TransactionListEntry>) =>
+      typeof item === 'string' ? (
+        <DateHeading bookingDate={item} />
+      ) : (
+        <TransactionRow transaction={item} accountId={accountId} />
+      ),
+    [accountId],
+  );
+
+  function loadNextPage() {
+    if (hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  const nextPageStatus = query.isError ? (
+    <Notice
+      message={t('transactions.nextPageFailed')}
+      action={{ label: t('common.retry'), onPress: loadNextPage }}
+    />
+  ) : (
+    <Skeleton rowCount={1} />
+  );
+
+  return (
+    <ScreenList
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <OfflineNotice fetchedAt={query.fulfilledTimeStamp} />
+          {header}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryContent query={query}>{() => emptyState}</QueryContent>
+      }
+      ListFooterComponent={
+        hasNextPage ? <View style={styles.footer}>{nextPageStatus}</View> : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
+});
