@@ -18,6 +18,12 @@ ERROR_RESPONSE = {
 }
 
 
+def describe_file_response(*mime_types: str) -> dict[int | str, dict[str, Any]]:
+    schema = {"type": "string", "format": "binary"}
+    content = {mime_type: {"schema": schema} for mime_type in mime_types}
+    return {200: {"description": "The file", "content": content}}
+
+
 def merge_nested_schemas(spec: dict[str, Any]) -> dict[str, Any]:
     """Give each model one schema. APIFlask registers a "Parent.Child" copy per parent."""
     merged_spec: dict[str, Any] = json.loads(

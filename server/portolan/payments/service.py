@@ -1,5 +1,6 @@
 """Turns a quote into a transaction, exactly once. All outgoing money passes through here."""
 
+from collections.abc import Mapping
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -20,6 +21,7 @@ from portolan.quotes.models import Quote
 from portolan.suppliers.models import Supplier
 from portolan.transactions.models import Channel, Direction, Transaction
 from portolan.transactions.service import get_transaction
+from portolan.users.models import User
 from portolan.users.service import lock_user
 
 SELECT_QUOTE = (
@@ -31,10 +33,7 @@ SELECT_QUOTE = (
 
 
 def create_payment(
-    user_id: UUID,
-    quote_id: UUID,
-    reference: str | None = None,
-    batch_row_id: UUID | None = None,
+    user_id: UUID, quote_id: UUID, reference: str | None = None
 ) -> Transaction:
     """Confirm a quote. Repeating the call returns the same transaction, even after expiry."""
     user = lock_user(user_id)
@@ -55,19 +54,37 @@ def create_payment(
             )
         return transaction
 
+    check_quote_is_current(quote, supplier_version)
+    check_quotes(MemberContext(user), [quote])
+    return start_transaction(user, quote, reference, batch_row_id=None)
+
+
+def create_batch_payments(
+    user: User, quotes: Mapping[UUID, Quote]
+) -> dict[UUID, Transaction]:
+    """Confirm new quotes together, by batch row ID. The caller holds the user's lock."""
+    rows = db.session.execute(
+        select(Supplier.id, Supplier.version).where(Supplier.user_id == user.id)
+    )
+    supplier_versions: dict[UUID | None, int] = {row.id: row.version for row in rows}
+    for quote in quotes.values():
+        check_quote_is_current(quote, supplier_versions[quote.supplier_id])
+    check_quotes(MemberContext(user), list(quotes.values()))
+    return {
+        row_id: start_transaction(user, quote, quote.reference, row_id)
+        for row_id, quote in quotes.items()
+    }
+
+
+def check_quote_is_current(quote: Quote, supplier_version: int | None) -> None:
     if quote.expires_at <= get_now():
         raise QuoteExpiredError(
-            f"quote_id={quote_id} expired at {quote.expires_at.isoformat()}"
+            f"quote_id={quote.id} expired at {quote.expires_at.isoformat()}"
         )
     if quote.supplier_version != supplier_version:
         raise SupplierChangedError(
-            f"supplier_id={quote.supplier_id} changed after quote_id={quote_id}"
+            f"supplier_id={quote.supplier_id} changed after quote_id={quote.id}"
         )
-    check_quotes(MemberContext(user), [quote])
-
-    transaction = build_transaction(quote, reference, batch_row_id)
-    CHANNEL_HANDLERS[quote.channel].start_transaction(user, quote, transaction)
-    return transaction
 
 
 def resolve_reference(quote: Quote, reference: str | None) -> str:
@@ -80,10 +97,10 @@ def resolve_reference(quote: Quote, reference: str | None) -> str:
     )
 
 
-def build_transaction(
-    quote: Quote, reference: str, batch_row_id: UUID | None
+def start_transaction(
+    user: User, quote: Quote, reference: str, batch_row_id: UUID | None
 ) -> Transaction:
-    return Transaction(
+    transaction = Transaction(
         kind=quote.kind,
         direction=Direction.INTERNAL if quote.destination_account_id else Direction.OUT,
         channel=quote.channel,
@@ -112,3 +129,5 @@ def build_transaction(
         max_network_fee=quote.network_fee,
         network_fee_currency=quote.network_fee_currency,
     )
+    CHANNEL_HANDLERS[quote.channel].start_transaction(user, quote, transaction)
+    return transaction

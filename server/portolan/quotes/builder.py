@@ -10,7 +10,7 @@ from portolan.assets.service import validate_amount
 from portolan.capabilities.context import MemberContext
 from portolan.capabilities.models import Capability
 from portolan.core.clock import get_now
-from portolan.core.errors import FieldError
+from portolan.core.errors import ApiError, FieldError
 from portolan.ledger.models import LedgerAccount
 from portolan.partners.http import Price
 from portolan.quotes.errors import (
@@ -46,11 +46,16 @@ class QuoteContext(MemberContext):
     def call_once(
         self, function: Callable[[*ArgumentTs], ResultT], *arguments: *ArgumentTs
     ) -> ResultT:
-        """Memoize a query or a network call by its function and arguments."""
+        """Memoize a query or a network call by its function and arguments, errors included."""
         key = (function, arguments)
         if key not in self.results:
-            self.results[key] = function(*arguments)
-        result: ResultT = self.results[key]
+            try:
+                self.results[key] = function(*arguments)
+            except ApiError as error:
+                self.results[key] = error
+        result: ResultT | ApiError = self.results[key]
+        if isinstance(result, ApiError):
+            raise result
         return result
 
 

@@ -19,6 +19,11 @@ from portolan.users.models import KycStatus, User
 
 def check_quotes(context: MemberContext, quotes: Sequence[Quote]) -> None:
     """Raise an ApiError unless the user may execute all of quotes together."""
+    check_permissions(context, quotes)
+    check_funds(context, quotes)
+
+
+def check_permissions(context: MemberContext, quotes: Sequence[Quote]) -> None:
     check_verification(context.user)
     for quote in quotes:
         check_capability(context, quote)
@@ -26,7 +31,6 @@ def check_quotes(context: MemberContext, quotes: Sequence[Quote]) -> None:
         check_security_hold(context, quote)
     for capability, amounts in group_limit_amounts(context, quotes).items():
         check_payment_limits(capability, amounts, context.daily_usage)
-    check_funds(context, quotes)
 
 
 def check_verification(user: User) -> None:

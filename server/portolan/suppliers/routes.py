@@ -9,9 +9,11 @@ from portolan.auth.access import (
 )
 from portolan.capabilities.context import MemberContext
 from portolan.core.database import db
-from portolan.suppliers import service
+from portolan.csv_import.upload import CsvUpload, raise_body_limit
+from portolan.suppliers import importing, service
 from portolan.suppliers.options import describe_supplier
 from portolan.suppliers.schemas import (
+    SupplierImportResult,
     SupplierPage,
     SupplierQuery,
     SupplierRequest,
@@ -19,6 +21,8 @@ from portolan.suppliers.schemas import (
 )
 
 blueprint = APIBlueprint("suppliers", __name__, tag="Suppliers")
+import_blueprint = APIBlueprint("supplier_import", __name__, tag="Suppliers")
+import_blueprint.before_request(raise_body_limit)
 
 
 @blueprint.get("/suppliers")
@@ -36,6 +40,16 @@ def create_supplier(body: SupplierRequest) -> SupplierResponse:
     supplier = service.create_supplier(get_current_user_id(), body)
     db.session.commit()
     return describe_supplier(MemberContext(get_current_user()), supplier)
+
+
+@import_blueprint.post("/suppliers/import")
+@require_verified_device
+@import_blueprint.input(CsvUpload, location="form_and_files", arg_name="body")
+@import_blueprint.output(SupplierImportResult)
+def import_suppliers(body: CsvUpload) -> SupplierImportResult:
+    result = importing.import_suppliers(get_current_user_id(), body.file.read())
+    db.session.commit()
+    return result
 
 
 @blueprint.get("/suppliers/<uuid:supplier_id>")

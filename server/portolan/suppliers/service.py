@@ -44,6 +44,8 @@ def list_suppliers(user: User, query: SupplierQuery) -> SupplierPage:
         .order_by(Supplier.search_text, Supplier.id)
         .limit(query.limit + 1)
     )
+    if query.iban:
+        statement = statement.where(Supplier.iban == query.iban)
     if query.cursor:
         last_supplier = db.session.get(Supplier, query.cursor)
         if last_supplier is None or last_supplier.user_id != user.id:
@@ -114,19 +116,20 @@ def record_change(supplier: Supplier) -> None:
     publish_change(supplier.user_id, "Suppliers")
 
 
+def get_address_ends(address: str) -> str:
+    """Return the first and last four digits, which are all that people usually compare."""
+    return f"{address[2:6]}{address[-4:]}".lower()
+
+
 def check_no_similar_address(user_id: UUID, address: str) -> None:
-    """Refuse an address that shares only its first and last four digits with a saved one."""
-    supplier = db.session.scalar(
-        select_suppliers(user_id)
-        .where(
-            Supplier.address.ilike(f"{address[:6]}%{address[-4:]}"),
-            Supplier.address != address,
-        )
-        .limit(1)
-    )
-    if supplier:
-        raise SimilarAddressError(
-            f"address={address} resembles address={supplier.address} of supplier_id={supplier.id}",
-            supplier_name=supplier.name,
-            saved_address=supplier.address,
-        )
+    for supplier in db.session.scalars(
+        select_suppliers(user_id).where(Supplier.address != address)
+    ):
+        if supplier.address and get_address_ends(supplier.address) == get_address_ends(
+            address
+        ):
+            raise SimilarAddressError(
+                f"address={address} resembles {supplier.address} of supplier_id={supplier.id}",
+                supplier_name=supplier.name,
+                saved_address=supplier.address,
+            )
