@@ -18,6 +18,7 @@ import {
   formatNetworkName,
   getAssetNetwork,
   getAssetSymbol,
+  isFiatAsset,
 } from '../utils/assets';
 import {
   formatDate,
@@ -71,6 +72,12 @@ function formatCurrencyName(currency: string, t: Translate): string {
   return isTranslationKey(key) ? t(key) : currency;
 }
 
+function formatAccountName(assetId: string, t: Translate): string {
+  return isFiatAsset(assetId)
+    ? t('account.fiatTitle', { currency: formatCurrencyName(assetId, t) })
+    : formatAssetLabel(assetId, t);
+}
+
 /** Returns formatting functions bound to the current language and region. */
 export function useFormatters() {
   const { t, language, regionalFormat } = useTranslation();
@@ -103,6 +110,7 @@ export function useFormatters() {
       formatElapsedTime: (value: DateInput) => formatElapsedTime(value, t),
       formatAssetLabel: (assetId: string) => formatAssetLabel(assetId, t),
       formatCurrencyName: (currency: string) => formatCurrencyName(currency, t),
+      formatAccountName: (assetId: string) => formatAccountName(assetId, t),
       formatCountryName: (countryCode: string) =>
         getCountryName(countryCode, language),
       getDisplaySymbol: (assetId: string) =>

@@ -6,6 +6,7 @@ import { BottomSheet, Icon } from '../components/common';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useTranslation } from '../hooks/useTranslation';
 import { radii } from '../styles/theme';
+import { QuickActionList } from './QuickActionList';
 import { SpringPressable } from './SpringPressable';
 
 const BUTTON_SIZE = 64;
@@ -20,7 +21,7 @@ export function QuickActionsButton() {
     <>
       <SpringPressable
         role="button"
-        aria-label={t('common.quickActions.title')}
+        aria-label={t('menu.quickActions.title')}
         onPress={() => setIsOpen(true)}
       >
         <LinearGradient
@@ -34,10 +35,10 @@ export function QuickActionsButton() {
       </SpringPressable>
       <BottomSheet
         isVisible={isOpen}
-        title={t('common.quickActions.title')}
+        title={t('menu.quickActions.title')}
         onClose={closeSheet}
       >
-        {null}
+        <QuickActionList onSelect={closeSheet} />
       </BottomSheet>
     </>
   );

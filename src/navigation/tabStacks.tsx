@@ -1,5 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AccountDetailScreen } from '../screens/account/AccountDetailScreen';
+import { ActivityScreen } from '../screens/activity/ActivityScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { PendingTransactionsScreen } from '../screens/home/PendingTransactionsScreen';
+import { MenuScreen } from '../screens/menu/MenuScreen';
+import { PayScreen } from '../screens/pay/PayScreen';
 import { screenOptions } from './options';
 import type {
   ActivityStackParams,
@@ -16,7 +22,12 @@ const MenuStack = createNativeStackNavigator<MenuStackParams>();
 export function HomeStackNavigator() {
   return (
     <HomeStack.Navigator screenOptions={screenOptions}>
-      <HomeStack.Screen name="Home">{() => null}</HomeStack.Screen>
+      <HomeStack.Screen name="Home" component={HomeScreen} />
+      <HomeStack.Screen name="AccountDetail" component={AccountDetailScreen} />
+      <HomeStack.Screen
+        name="PendingTransactions"
+        component={PendingTransactionsScreen}
+      />
     </HomeStack.Navigator>
   );
 }
@@ -24,7 +35,7 @@ export function HomeStackNavigator() {
 export function ActivityStackNavigator() {
   return (
     <ActivityStack.Navigator screenOptions={screenOptions}>
-      <ActivityStack.Screen name="Activity">{() => null}</ActivityStack.Screen>
+      <ActivityStack.Screen name="Activity" component={ActivityScreen} />
     </ActivityStack.Navigator>
   );
 }
@@ -32,7 +43,7 @@ export function ActivityStackNavigator() {
 export function PayStackNavigator() {
   return (
     <PayStack.Navigator screenOptions={screenOptions}>
-      <PayStack.Screen name="Pay">{() => null}</PayStack.Screen>
+      <PayStack.Screen name="Pay" component={PayScreen} />
     </PayStack.Navigator>
   );
 }
@@ -40,7 +51,7 @@ export function PayStackNavigator() {
 export function MenuStackNavigator() {
   return (
     <MenuStack.Navigator screenOptions={screenOptions}>
-      <MenuStack.Screen name="Menu">{() => null}</MenuStack.Screen>
+      <MenuStack.Screen name="Menu" component={MenuScreen} />
     </MenuStack.Navigator>
   );
 }

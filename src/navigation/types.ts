@@ -1,8 +1,24 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type {
+  QuoteRequest,
+  QuoteResponse,
+  SupplierRequest,
+} from '../store/api/generated';
+
+/** Initial values of the payment form. */
+export interface PaymentDefaults {
+  /** What the supplier receives. */
+  amount?: string;
+  reference?: string;
+  fromAsset?: string;
+  toAsset?: string;
+}
+
 export type HomeStackParams = {
   Home: undefined;
+  PendingTransactions: undefined;
   AccountDetail: { accountId: string };
 };
 
@@ -29,11 +45,56 @@ export type TabParams = {
 export type RootStackParams = {
   // Signed out
   Welcome: { code?: string } | undefined;
+  SignUp: { invitationCode: string };
+  SignIn: undefined;
+  PasswordReset: { email: string };
 
   // Signed in
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Receive: { accountId?: string; assetId?: string } | undefined;
+  /** Also in the Home stack, where it keeps the tab bar. */
+  AccountDetail: { accountId: string };
+  Receive:
+    | { accountId?: string; assetId?: string; method?: 'bank' | 'wallet' }
+    | undefined;
+  Legal: undefined;
+  Verification: undefined;
+  Settings: undefined;
+  Profile: undefined;
+  Capabilities: undefined;
+  Devices: undefined;
+  PasswordChange: undefined;
+  DataDeletion: undefined;
+  Statements: { accountId?: string } | undefined;
+  Wallet: undefined;
+  WalletCreate: undefined;
+  WalletImport: undefined;
+  WalletWatch: undefined;
+  WalletSend: { assetId?: string } | undefined;
+  StoredWallets: undefined;
+  RecoveryPhrase: { userId: string; address: string };
+  Vaults: undefined;
+  VaultDetail: { vaultId: string };
+  VaultDeposit: { vaultId: string };
+  VaultWithdraw: { vaultId: string };
+  VaultActivity: { accountId: string };
   TransactionDetail: { transactionId: string };
+  Suppliers: undefined;
+  /** With `payment`, saving continues to the payment form. */
+  SupplierForm:
+    | {
+        supplierId?: string;
+        defaults?: Partial<SupplierRequest>;
+        payment?: PaymentDefaults;
+      }
+    | undefined;
+  SupplierImport: undefined;
+  PaymentForm: { supplierId: string } & PaymentDefaults;
+  InvoiceScan: undefined;
+  Convert: { fromAsset?: string } | undefined;
+  Batches: undefined;
+  PaymentRecovery: undefined;
+  Review: { request: QuoteRequest; quote: QuoteResponse };
+  PaymentStatus: { transactionId: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> =

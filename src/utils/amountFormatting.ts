@@ -57,7 +57,8 @@ function getCurrencyPattern(
 }
 
 function getAmountPattern(assetId: string, localeTag: string): AmountPattern {
-  if (isFiatAsset(assetId)) {
+  // A limit can be in a bare token symbol such as USDC, which Intl rejects as a currency.
+  if (isFiatAsset(assetId) && assetId.length === 3) {
     return getCurrencyPattern(assetId, localeTag);
   }
   return {

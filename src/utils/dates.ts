@@ -17,6 +17,7 @@ const DATE_STYLES = {
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
+  year: { year: 'numeric' },
   time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -99,6 +99,9 @@ export function addTransactionRoutes(
   server.setHandler('getTransaction', ({ transactionId }) =>
     getTransaction(transactionId),
   );
+  server.setHandler('submitSignedTransaction', ({ transactionId }) =>
+    records.setStatus(transactionId, 'submitted'),
+  );
   server.setHandler('cancelTransaction', ({ transactionId }) =>
     records.setStatus(transactionId, 'cancelled'),
   );

@@ -42,7 +42,7 @@ export const account = {
     outgoingRails: 'Sends by',
     noRails: 'Not enabled',
     share: 'Share details',
-    confirmation: 'Confirmation letter (PDF)',
+    confirmation: 'Confirmation letter',
   },
   walletAddress: 'Wallet address',
   verificationBanner: {

@@ -66,13 +66,6 @@ export const common = {
     USD: 'US dollar',
   },
   tabs: { home: 'Home', activity: 'Activity', pay: 'Pay', more: 'More' },
-  quickActions: {
-    title: 'Quick actions',
-    pay: 'Pay a supplier',
-    receive: 'Receive',
-    convert: 'Convert',
-    addSupplier: 'Add supplier',
-  },
   transactionStatus: {
     draft: 'Draft',
     awaiting_signature: 'Needs signature',

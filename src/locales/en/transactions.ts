@@ -68,7 +68,6 @@ export const transactions = {
   },
   detail: {
     title: 'Transaction',
-    progress: 'Progress',
     amounts: 'Amounts',
     details: 'Details',
     amount: 'Amount',
@@ -76,11 +75,11 @@ export const transactions = {
     rate: 'Rate',
     midRate: 'Mid-market rate',
     conversionCost: 'Total cost (fee and rate)',
-    recipientAmount: 'Recipient gets',
-    convertedAmount: 'You get',
+    convertedAmount: 'Converted to',
     networkFee: 'Network fee paid',
     maxNetworkFee: 'Network fee, at most',
     total: 'Total',
+    notCharged: 'Not charged',
     recipient: 'To',
     sender: 'From',
     method: 'Sent by',
@@ -96,9 +95,16 @@ export const transactions = {
     payoutTxHash: 'Payout hash',
     id: 'Transaction ID',
     openExplorer: 'View on {{network}} explorer',
-    openReturn: 'See the money that came back',
-    openOriginal: 'See the original payment',
-    returnNotice: 'This is money that came back from an earlier payment.',
+    related: {
+      credit: {
+        title: 'See the money that came back',
+        hint: 'Banks may deduct their charges from a return',
+      },
+      original: {
+        title: 'See the original payment',
+        hint: 'This money came back from it',
+      },
+    },
     proof: 'Proof of payment',
   },
 };

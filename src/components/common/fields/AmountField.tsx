@@ -23,6 +23,8 @@ interface AmountFieldProps<
   asset: AmountAsset;
   /** Shows a "Max" button that enters this decimal string. */
   maxAmount?: string | null;
+  /** Shows a "Max" button for an amount that the caller fetches and sets. */
+  onMax?: () => void;
   autoFocus?: boolean;
 }
 
@@ -33,6 +35,7 @@ export function AmountField<
 >({
   asset,
   maxAmount,
+  onMax,
   autoFocus,
   ...fieldProps
 }: AmountFieldProps<Values, Name>) {
@@ -75,6 +78,10 @@ export function AmountField<
     onChange(parseText(text));
   }
 
+  const enterMaxAmount = maxAmount
+    ? () => changeText(formatAmountInput(maxAmount, regionalFormat))
+    : onMax;
+
   return (
     <FieldLayout {...layoutProps}>
       <Input
@@ -91,16 +98,16 @@ export function AmountField<
         placeholder="0"
         style={styles.input}
         trailing={
-          <View style={[styles.trailing, !maxAmount && styles.trailingInset]}>
+          <View
+            style={[styles.trailing, !enterMaxAmount && styles.trailingInset]}
+          >
             <AppText tone="textSecondary">{getAssetSymbol(asset.id)}</AppText>
-            {maxAmount ? (
+            {enterMaxAmount ? (
               <Button
                 label={t('common.max')}
                 variant="text"
                 isDisabled={fieldProps.isDisabled}
-                onPress={() =>
-                  changeText(formatAmountInput(maxAmount, regionalFormat))
-                }
+                onPress={enterMaxAmount}
               />
             ) : null}
           </View>

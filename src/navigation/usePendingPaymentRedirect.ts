@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+
+import { useIsOffline } from '../hooks/useIsOffline';
+import { useAppStore } from '../store/hooks';
+import { selectPendingPayment } from '../store/pendingPaymentSlice';
+import { useRootNavigation } from './useRootNavigation';
+
+/** Opens the recovery screen at launch and on reconnection while a payment's outcome is unknown. */
+export function usePendingPaymentRedirect(): void {
+  const store = useAppStore();
+  const navigation = useRootNavigation();
+  const isOffline = useIsOffline();
+
+  useEffect(() => {
+    if (!isOffline && selectPendingPayment(store.getState())) {
+      navigation.navigate('PaymentRecovery');
+    }
+  }, [isOffline, navigation, store]);
+}

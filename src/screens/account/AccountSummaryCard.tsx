@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AccountBadge } from '../../components/account/AccountBadge';
+import { AppText, Card, HeadlineAmount } from '../../components/common';
+import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
+import type { AccountBalance } from '../../store/api/generated';
+import { spacing } from '../../styles/theme';
+import { AccountActionButtons } from './AccountActionButtons';
+
+interface AccountSummaryCardProps {
+  account: AccountBalance;
+  displayCurrency: string;
+}
+
+export function AccountSummaryCard({
+  account,
+  displayCurrency,
+}: AccountSummaryCardProps) {
+  const { t } = useTranslation();
+  const { formatExactBalance, formatValue } = useBalanceFormatter();
+  const caption =
+    account.asset.id === displayCurrency
+      ? null
+      : formatValue(account.value, displayCurrency);
+
+  return (
+    <Card variant="raised" style={styles.card}>
+      <View accessible style={styles.balance}>
+        <AppText variant="bodySmall" tone="textSecondary">
+          {t('account.balance')}
+        </AppText>
+        <HeadlineAmount align="center">
+          {formatExactBalance(account.balance, account.asset.id)}
+        </HeadlineAmount>
+        {caption !== null && <AppText tone="textSecondary">{caption}</AppText>}
+        <AccountBadge account={account} />
+      </View>
+      <AccountActionButtons account={account} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  balance: { alignItems: 'center' },
+});
