@@ -43,11 +43,12 @@ def list_devices(query: PageQuery) -> DevicePage:
 @blueprint.delete("/<uuid:device_id>")
 @require_verified_device
 @blueprint.output({}, status_code=204)
-def revoke_device(device_id: UUID) -> None:
+def revoke_device(device_id: UUID) -> str:
     """Sign a device out and remove its verification."""
     user = lock_user(get_current_user_id())
     devices.revoke_device(devices.get_device(user.id, device_id))
     db.session.commit()
+    return ""
 
 
 @blueprint.post("/current/otp")
@@ -65,7 +66,8 @@ def request_device_otp() -> OtpResponse:
 @blueprint.output({}, status_code=204)
 @blueprint.doc(tags=["Devices", "Profile"])
 @rate_limits.limit_attempts_by_user
-def verify_device(body: DeviceVerificationRequest) -> None:
+def verify_device(body: DeviceVerificationRequest) -> str:
     """Verify the current device, and with it the user's email, by a one-time code."""
     service.verify_device(get_current_user(), get_current_device_id(), body.otp)
     db.session.commit()
+    return ""

@@ -6,7 +6,6 @@ from flask_jwt_extended import get_jwt
 from portolan.auth import credentials, rate_limits, service, sessions
 from portolan.auth.access import get_principal, require_verified_device
 from portolan.auth.invitations import get_open_invitation
-from portolan.auth.models import Invitation
 from portolan.auth.otp import OTP_LIFETIME, issue_otp
 from portolan.auth.schemas import (
     OtpRequest,
@@ -20,7 +19,7 @@ from portolan.auth.schemas import (
     SignUpRequest,
     TokenResponse,
 )
-from portolan.auth.tokens import InvalidTokenError, TokenPair
+from portolan.auth.tokens import InvalidTokenError
 from portolan.core.database import db
 from portolan.core.public_routes import allow_anonymous
 
@@ -32,9 +31,9 @@ blueprint = APIBlueprint("auth", __name__, tag="Auth", url_prefix="/auth")
 @blueprint.output(RedeemResponse)
 @rate_limits.limit_by_address
 @allow_anonymous
-def redeem_invitation(body: RedeemRequest) -> Invitation:
+def redeem_invitation(body: RedeemRequest) -> RedeemResponse:
     """Check an invitation code without consuming it."""
-    return get_open_invitation(body.code)
+    return RedeemResponse.model_validate(get_open_invitation(body.code))
 
 
 @blueprint.post("/signup")
@@ -43,11 +42,11 @@ def redeem_invitation(body: RedeemRequest) -> Invitation:
 @rate_limits.limit_by_address
 @rate_limits.limit_attempts_by_email
 @allow_anonymous
-def sign_up(body: SignUpRequest) -> TokenPair:
+def sign_up(body: SignUpRequest) -> TokenResponse:
     """Consume an invitation and create a user, with a password or a one-time code."""
     tokens = service.sign_up(body)
     db.session.commit()
-    return tokens
+    return TokenResponse.model_validate(tokens)
 
 
 @blueprint.post("/signin")
@@ -56,11 +55,11 @@ def sign_up(body: SignUpRequest) -> TokenPair:
 @rate_limits.limit_by_address
 @rate_limits.limit_attempts_by_email
 @allow_anonymous
-def sign_in(body: SignInRequest) -> TokenPair:
+def sign_in(body: SignInRequest) -> TokenResponse:
     """Sign in with a password. A new device stays unverified."""
     tokens = service.sign_in_with_password(body)
     db.session.commit()
-    return tokens
+    return TokenResponse.model_validate(tokens)
 
 
 @blueprint.post("/otp/request")
@@ -82,11 +81,11 @@ def request_otp(body: OtpRequest) -> OtpResponse:
 @rate_limits.limit_by_address
 @rate_limits.limit_attempts_by_email
 @allow_anonymous
-def verify_otp(body: OtpSignInRequest) -> TokenPair:
+def verify_otp(body: OtpSignInRequest) -> TokenResponse:
     """Sign in with a one-time code, which also verifies the device."""
     tokens = service.sign_in_with_otp(body)
     db.session.commit()
-    return tokens
+    return TokenResponse.model_validate(tokens)
 
 
 @blueprint.post("/password/reset")
@@ -95,11 +94,11 @@ def verify_otp(body: OtpSignInRequest) -> TokenPair:
 @rate_limits.limit_by_address
 @rate_limits.limit_attempts_by_email
 @allow_anonymous
-def reset_password(body: PasswordResetRequest) -> TokenPair:
+def reset_password(body: PasswordResetRequest) -> TokenResponse:
     """Set a password with a one-time code, sign in, and sign out the other devices."""
     tokens = credentials.reset_password(body)
     db.session.commit()
-    return tokens
+    return TokenResponse.model_validate(tokens)
 
 
 @blueprint.post("/password/change")
@@ -108,15 +107,16 @@ def reset_password(body: PasswordResetRequest) -> TokenPair:
 @blueprint.output({}, status_code=204)
 @blueprint.doc(tags=["Devices", "Profile"])
 @rate_limits.limit_attempts_by_user
-def change_password(body: PasswordChangeRequest) -> None:
+def change_password(body: PasswordChangeRequest) -> str:
     """Change the password and sign out the other devices."""
     credentials.change_password(get_principal(), body)
     db.session.commit()
+    return ""
 
 
 @blueprint.post("/refresh")
 @blueprint.output(TokenResponse)
-def refresh_session() -> TokenPair:
+def refresh_session() -> TokenResponse:
     """Exchange the refresh token, sent as the bearer token, for a new pair."""
     principal = get_principal()
     tokens = sessions.rotate_tokens(
@@ -126,12 +126,13 @@ def refresh_session() -> TokenPair:
     db.session.commit()
     if tokens is None:
         raise InvalidTokenError("the refresh token was already used")
-    return tokens
+    return TokenResponse.model_validate(tokens)
 
 
 @blueprint.post("/signout")
 @blueprint.output({}, status_code=204)
-def sign_out() -> None:
+def sign_out() -> str:
     """End the current session. The device stays verified."""
     sessions.end_session(get_principal().session_id)
     db.session.commit()
+    return ""

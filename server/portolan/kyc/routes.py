@@ -6,7 +6,6 @@ from portolan.auth.rate_limits import limit_attempts_by_user
 from portolan.core.database import db
 from portolan.kyc.schemas import KycRequest, KycResponse
 from portolan.kyc.service import submit_verification
-from portolan.users.models import User
 
 MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 
@@ -24,9 +23,9 @@ def raise_body_limit() -> None:
 @blueprint.output(KycResponse, status_code=202)
 @blueprint.doc(tags=["Verification", "Profile"])
 @limit_attempts_by_user
-def submit_kyc(body: KycRequest) -> User:
+def submit_kyc(body: KycRequest) -> KycResponse:
     """Submit identity details and an ID photo to the verification partner."""
     user = get_current_user()
     submit_verification(user, body, body.photo.read())
     db.session.commit()
-    return user
+    return KycResponse.model_validate(user)

@@ -2,7 +2,7 @@ from datetime import date
 from typing import Annotated
 
 from apiflask.fields import UploadFile
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, StringConstraints, field_validator
 from pydantic_core import PydanticCustomError
 
 from portolan.core.clock import get_now
@@ -43,6 +43,14 @@ class IdentityDetails(RequestModel):
 
 class KycRequest(IdentityDetails):
     photo: UploadFile
+
+    @field_validator("photo", mode="before")
+    @classmethod
+    def require_photo(cls, value: object) -> object:
+        # APIFlask passes a missing file as None.
+        if value is None:
+            raise PydanticCustomError("required", "expected a file")
+        return value
 
 
 class KycResponse(ResponseModel):

@@ -24,7 +24,10 @@ def create_photo(size=(640, 400), image_format="JPEG", mode="RGB", **options):
 def submit_kyc(client, photo=None, **fields):
     """Post KYC_FORM with these changes. A field that is None is omitted."""
     upload = (BytesIO(create_photo() if photo is None else photo), "id.jpg")
-    return client.post("/kyc", data=KYC_FORM | fields | {"photo": upload})
+    form = KYC_FORM | fields | {"photo": upload}
+    return client.post(
+        "/kyc", data={name: value for name, value in form.items() if value is not None}
+    )
 
 
 def deliver_decision(sandbox, email, status, reason=None):
