@@ -1,11 +1,31 @@
 """Plain-text mail, sent by SMTP through the outbox."""
 
-from flask_mail import Mail, Message
+import smtplib
+import ssl
+
+from flask import current_app
+from flask_mail import Connection, Mail, Message
 
 from portolan.core.encryption import get_cipher
 from portolan.outbox.service import enqueue_message, register_handler
 
+SMTP_TIMEOUT_SECONDS = 20
+
 mail = Mail()
+
+
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection accepts any TLS certificate and has no timeout."""
+
+    def configure_host(self) -> smtplib.SMTP:
+        host = smtplib.SMTP(
+            self.mail.server, self.mail.port, timeout=SMTP_TIMEOUT_SECONDS
+        )
+        if self.mail.use_tls:
+            host.starttls(context=ssl.create_default_context())
+        if self.mail.username and self.mail.password:
+            host.login(self.mail.username, self.mail.password)
+        return host
 
 
 def enqueue_mail(recipient: str, subject: str, text: str) -> None:
@@ -17,4 +37,5 @@ def enqueue_mail(recipient: str, subject: str, text: str) -> None:
 @register_handler
 def send_mail(recipient: str, subject: str, encrypted_text: str) -> None:
     text = get_cipher().decrypt(encrypted_text).decode()
-    mail.send(Message(subject=subject, recipients=[recipient], body=text))
+    with VerifiedConnection(current_app.extensions["mail"]) as connection:
+        connection.send(Message(subject=subject, recipients=[recipient], body=text))
