@@ -190,6 +190,26 @@ def upgrade() -> None:
         sa.UniqueConstraint("invitation_id", name=op.f("uq_users_invitation_id")),
     )
     op.create_table(
+        "vaults",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("network", sa.Text(), nullable=False),
+        sa.Column("contract", sa.Text(), nullable=False),
+        sa.Column("asset_id", sa.Text(), nullable=False),
+        sa.Column("share_asset_id", sa.Text(), nullable=False),
+        sa.Column("risk_text", sa.Text(), nullable=False),
+        sa.Column("share_price", sa.Numeric(), nullable=False),
+        sa.Column("apy", sa.Numeric(), nullable=True),
+        sa.Column("apy_updated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["asset_id"], ["assets.id"], name=op.f("fk_vaults_asset_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["share_asset_id"], ["assets.id"], name=op.f("fk_vaults_share_asset_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_vaults")),
+        sa.UniqueConstraint("share_asset_id", name=op.f("uq_vaults_share_asset_id")),
+    )
+    op.create_table(
         "audit_records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("operator", sa.Text(), nullable=False),
@@ -489,6 +509,33 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "risk_acknowledgements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("vault_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_risk_acknowledgements_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["vault_id"], ["vaults.id"], name=op.f("fk_risk_acknowledgements_vault_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "user_id", "vault_id", name=op.f("pk_risk_acknowledgements")
+        ),
+    )
+    op.create_table(
+        "share_price_samples",
+        sa.Column("vault_id", sa.Uuid(), nullable=False),
+        sa.Column("sampled_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("share_price", sa.Numeric(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["vault_id"], ["vaults.id"], name=op.f("fk_share_price_samples_vault_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "vault_id", "sampled_at", name=op.f("pk_share_price_samples")
+        ),
+    )
+    op.create_table(
         "suppliers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -535,9 +582,10 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
-        sa.Column("is_watch_only", sa.Boolean(), nullable=False),
         sa.Column("connected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("proven_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("opened_asset_ids", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_wallets_user_id")
         ),
@@ -651,6 +699,9 @@ def upgrade() -> None:
         sa.Column("conversion_cost", sa.Numeric(), nullable=False),
         sa.Column("network_fee", sa.Numeric(), nullable=True),
         sa.Column("network_fee_currency", sa.Text(), nullable=True),
+        sa.Column(
+            "planned_steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False
+        ),
         sa.Column("partner_price_id", sa.Text(), nullable=True),
         sa.Column("arrival_estimate", sa.DateTime(timezone=True), nullable=False),
         sa.Column("rail", sa.Text(), nullable=True),
@@ -918,6 +969,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "vault_positions",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("vault_id", sa.Uuid(), nullable=False),
+        sa.Column("average_share_price", sa.Numeric(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["ledger_accounts.id"],
+            name=op.f("fk_vault_positions_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["vault_id"], ["vaults.id"], name=op.f("fk_vault_positions_vault_id")
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_vault_positions")),
+    )
+    op.create_table(
         "wallet_challenges",
         sa.Column("device_id", sa.Uuid(), nullable=False),
         sa.Column("message", sa.Text(), nullable=False),
@@ -976,6 +1043,42 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "conversion_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("destination", sa.Text(), nullable=False),
+        sa.Column("is_accepted", sa.Boolean(), nullable=False),
+        sa.Column("deposit_address", sa.Text(), nullable=True),
+        sa.Column("sender_address", sa.Text(), nullable=True),
+        sa.Column("refund_tx_hash", sa.Text(), nullable=True),
+        sa.Column("failure_reason", sa.Text(), nullable=True),
+        sa.Column("open_deposit_id", sa.Uuid(), nullable=True),
+        sa.Column("is_paid_out", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["id"], ["transactions.id"], name=op.f("fk_conversion_orders_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["open_deposit_id"],
+            ["transactions.id"],
+            name=op.f("fk_conversion_orders_open_deposit_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversion_orders")),
+    )
+    op.create_index(
+        op.f("ix_conversion_orders_deposit_address"),
+        "conversion_orders",
+        ["deposit_address"],
+        unique=False,
+        postgresql_where=sa.text("deposit_address IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_conversion_orders_open_deposit_id"),
+        "conversion_orders",
+        ["open_deposit_id"],
+        unique=False,
+        postgresql_where=sa.text("open_deposit_id IS NOT NULL"),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("posting_id", sa.Uuid(), nullable=False),
@@ -987,6 +1090,7 @@ def upgrade() -> None:
                 "debit",
                 "network_fee",
                 "opening_balance",
+                "wallet_removal",
                 "reversal",
                 "return",
                 "refund",
@@ -1053,6 +1157,7 @@ def upgrade() -> None:
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
         sa.Column("step_number", sa.Integer(), nullable=False),
         sa.Column("step_count", sa.Integer(), nullable=False),
+        sa.Column("wallet_id", sa.Uuid(), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -1093,7 +1198,6 @@ def upgrade() -> None:
         sa.Column("nonce", sa.BigInteger(), nullable=True),
         sa.Column("tx_hash", sa.Text(), nullable=True),
         sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("is_mined", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["asset_id"], ["assets.id"], name=op.f("fk_steps_asset_id")
         ),
@@ -1101,6 +1205,9 @@ def upgrade() -> None:
             ["transaction_id"],
             ["transactions.id"],
             name=op.f("fk_steps_transaction_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["wallet_id"], ["wallets.id"], name=op.f("fk_steps_wallet_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_steps")),
         sa.UniqueConstraint(
@@ -1113,9 +1220,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_steps_network"),
+        op.f("ix_steps_wallet_id_network_nonce"),
         "steps",
-        ["network"],
+        ["wallet_id", "network", "nonce"],
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
     )
@@ -1134,7 +1241,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("signed_transactions")
     op.drop_index(
-        op.f("ix_steps_network"),
+        op.f("ix_steps_wallet_id_network_nonce"),
         table_name="steps",
         postgresql_where=sa.text("status = 'pending'"),
     )
@@ -1155,9 +1262,21 @@ def downgrade() -> None:
         postgresql_where=sa.text("account_id IS NOT NULL"),
     )
     op.drop_table("ledger_entries")
+    op.drop_index(
+        op.f("ix_conversion_orders_open_deposit_id"),
+        table_name="conversion_orders",
+        postgresql_where=sa.text("open_deposit_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_conversion_orders_deposit_address"),
+        table_name="conversion_orders",
+        postgresql_where=sa.text("deposit_address IS NOT NULL"),
+    )
+    op.drop_table("conversion_orders")
     op.drop_table("batch_rows")
     op.drop_table("wallet_proofs")
     op.drop_table("wallet_challenges")
+    op.drop_table("vault_positions")
     op.drop_index(
         op.f("ix_transactions_user_id_status_created_at_id"), table_name="transactions"
     )
@@ -1216,6 +1335,8 @@ def downgrade() -> None:
     op.drop_table("wallets")
     op.drop_index(op.f("ix_suppliers_user_id_search_text_id"), table_name="suppliers")
     op.drop_table("suppliers")
+    op.drop_table("share_price_samples")
+    op.drop_table("risk_acknowledgements")
     op.drop_table("permitted_senders")
     op.drop_index(
         op.f("ix_ledger_accounts_user_id_asset_id"),
@@ -1248,6 +1369,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_audit_records_user_id"), table_name="audit_records")
     op.drop_index(op.f("ix_audit_records_created_at"), table_name="audit_records")
     op.drop_table("audit_records")
+    op.drop_table("vaults")
     op.drop_table("users")
     op.drop_table("daily_rates")
     op.drop_index(op.f("ix_webhook_events_created_at"), table_name="webhook_events")
