@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -6,7 +6,9 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { useAppStateListener } from '../hooks/useAppStateListener';
 import { usePreferences } from '../hooks/usePreferences';
+import { baseApi } from '../store/api/baseApi';
 import { createAppStore } from '../store/createAppStore';
 import { useAppSelector } from '../store/hooks';
 import type { AppServices } from '../types/services';
@@ -40,7 +42,27 @@ interface AppProvidersProps {
 
 /** Renders children once the persisted state and the stored session are loaded. */
 export function AppProviders({ services, children }: AppProvidersProps) {
-  const [store] = useState(() => createAppStore(services));
+  const [{ store, persistor }] = useState(() => createAppStore(services));
+
+  // Writes are throttled, and the system may end a background app at any time.
+  useAppStateListener((state) => {
+    if (state === 'background') {
+      void persistor.flush();
+    }
+  });
+
+  // Android can mount the app again in the same process, and the old store must then stop writing.
+  useEffect(() => {
+    persistor.persist();
+    return () => {
+      persistor.pause();
+      // The reset cancels the cache's timers.
+      void persistor
+        .flush()
+        .then(() => store.dispatch(baseApi.util.resetApiState()));
+    };
+  }, [persistor, store]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

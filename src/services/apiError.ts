@@ -28,6 +28,14 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return isApiError(error) && error.code === code;
 }
 
+/** Returns the error code of each invalid field, by field name. */
+export function getFieldErrorCodes(error: unknown): Record<string, string> {
+  if (!isApiError(error) || error.code !== 'validation_failed') {
+    return {};
+  }
+  return (error.details.fields ?? {}) as Record<string, string>;
+}
+
 /** Whether the request got no response or a 5xx, so that its outcome is unknown. */
 export function isServerUnavailable(error: unknown): boolean {
   if (!isApiError(error)) {

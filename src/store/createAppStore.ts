@@ -8,10 +8,12 @@ import { persistReducer, persistStore } from 'redux-persist';
 import { createDeviceConfirmation } from '../services/deviceConfirmation';
 import { HttpClient } from '../services/httpClient';
 import type { AppServices } from '../types/services';
-import { baseApi } from './api/baseApi';
+import { createInvalidationScheduler } from './api/scheduledInvalidation';
+import { transactionPagesApi as api } from './api/transactionPages';
 import type { StoreDependencies } from './dependencies';
 import { persistConfig } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
+import { createMutationListener } from './serverSync';
 import { endSession, restoreSession } from './sessionThunks';
 
 /** Creates the store, then loads the persisted state and the stored session into it. */
@@ -28,6 +30,9 @@ export function createAppStore(services: AppServices) {
       },
     ),
     deviceConfirmation: createDeviceConfirmation(),
+    invalidationScheduler: createInvalidationScheduler((tags) => {
+      store.dispatch(api.util.invalidateTags(tags));
+    }),
     async flushPersistedState() {
       writeError = undefined;
       await persistor.flush();
@@ -48,7 +53,7 @@ export function createAppStore(services: AppServices) {
         thunk: { extraArgument: dependencies },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(api.middleware, createMutationListener()),
   });
   const persistor = persistStore(
     store,
@@ -56,10 +61,10 @@ export function createAppStore(services: AppServices) {
     () => void store.dispatch(restoreSession()),
   );
 
-  return store;
+  return { store, persistor };
 }
 
-export type AppStore = ReturnType<typeof createAppStore>;
+export type AppStore = ReturnType<typeof createAppStore>['store'];
 export type AppDispatch = AppStore['dispatch'];
 export type AppThunk<Result = void> = ThunkAction<
   Result,

@@ -13,7 +13,11 @@ import type { RootState } from './rootReducer';
 const STATE_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
-const PERSISTED_SLICES: (keyof RootState)[] = ['preferences', 'api'];
+const PERSISTED_SLICES: (keyof RootState)[] = [
+  'preferences',
+  'pendingPayment',
+  'api',
+];
 const WRITE_THROTTLE_MS = 500;
 
 export const persistConfig: PersistConfig<RootState> = {

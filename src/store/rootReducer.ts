@@ -1,13 +1,15 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
-import { baseApi } from './api/baseApi';
+import { transactionPagesApi as apiSlice } from './api/transactionPages';
 import { connectivitySlice } from './connectivitySlice';
+import { pendingPaymentSlice } from './pendingPaymentSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionEnded, sessionSlice } from './sessionSlice';
 
 const combinedReducer = combineSlices(
-  baseApi,
+  apiSlice,
   connectivitySlice,
+  pendingPaymentSlice,
   preferencesSlice,
   sessionSlice,
 );

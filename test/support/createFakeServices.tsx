@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createObservable } from '../../dev/fakes/createObservable';
+import { createWalletSigner } from '../../src/services/wallet/createWalletSigner';
 import type { AppServices } from '../../src/types/services';
 
 export function createMemoryStorage() {
@@ -46,9 +47,9 @@ function createFakeClipboard() {
   };
 }
 
-/** Every function is a Jest mock. By default, authentication succeeds and no biometrics are enrolled. */
+/** Every function outside the wallet signer is a Jest mock. By default, authentication succeeds and no biometrics are enrolled. */
 export function createFakeServices(overrides: Partial<AppServices> = {}) {
-  return {
+  const services = {
     secureStorage: createMemoryStorage(),
     deviceIdentity: {
       getDeviceId: async () => '6f1c2a52-90d4-4c0b-a7a3-5b1f0e8d7c21',
@@ -83,4 +84,5 @@ export function createFakeServices(overrides: Partial<AppServices> = {}) {
     QrScanner: (props) => <View testID="qr-scanner" {...props} />,
     ...overrides,
   };
+  return { walletSigner: createWalletSigner(services), ...services };
 }

@@ -1,4 +1,4 @@
-/* global jest */
+/* global beforeEach, jest */
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () =>
@@ -23,3 +23,5 @@ jest.dontMock('@shopify/flash-list');
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 20_000,
 });
+
+beforeEach(() => require('@react-native-async-storage/async-storage').clear());

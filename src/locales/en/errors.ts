@@ -9,4 +9,64 @@ export const errors = {
   not_found: 'We couldn’t find this. It may have been removed.',
   rate_limited: 'Too many attempts. Wait a moment and try again.',
   validation_failed: 'Some details need correcting. Check them and try again.',
+  invitation_invalid: 'Invitation not valid',
+  invalid_credentials: 'The email or password isn’t right.',
+  token_invalid: 'This device was signed out. Sign in again.',
+  user_suspended:
+    'Sign-in is suspended for this account. Contact the team that invited you.',
+  device_not_verified: 'Confirm this device with an emailed code to continue.',
+  kyc_already_submitted: 'We already have your details.',
+  request_entity_too_large: 'This file is too large.',
+  verification_required: 'You can do this once your identity is verified.',
+  capability_missing:
+    'This isn’t enabled for your account. Choose another way, or ask the team that invited you.',
+  asset_disabled: 'This asset isn’t available in your country.',
+  security_hold:
+    'For your security, you can pay new or edited recipients from {{endsAt}}.',
+  account_missing: 'You don’t have an open account for this currency.',
+  account_frozen:
+    'This account is frozen, so money can’t leave it. Contact the team that invited you.',
+  insufficient_funds:
+    'You need {{missingAmount}} more to cover this, fees included.',
+  amount_too_small: 'This amount is too small to send after fees.',
+  limit_exceeded_per_transaction:
+    'This is over your limit of {{limit}} per payment.',
+  limit_exceeded_daily:
+    'This is over your daily limit of {{limit}}. You can still send {{remaining}} today.',
+  quote_expired:
+    'The quote expired, and no money moved. Get a new quote to try again.',
+  quote_used: 'You already confirmed this quote. Find it in Activity.',
+  supplier_changed:
+    'This supplier’s details have just changed. Go back and check them.',
+  price_unavailable:
+    'We don’t have a current rate for this. Please try again shortly.',
+  partner_unavailable:
+    'Our payment partner isn’t responding. Please try again shortly.',
+  partner_rejected: 'Our payment partner can’t make this transfer.',
+  status_conflict: 'This has changed in the meantime. Check its status.',
+  csv_too_large:
+    'This file is larger than {{maxMegabytes}} MB. Split it into smaller files.',
+  csv_not_utf8:
+    'We can’t read this file. In your spreadsheet, save it as “CSV UTF-8”.',
+  csv_malformed:
+    'Row {{rowNumber}} has a quotation mark in the wrong place. Fix it and save the file again.',
+  csv_columns_missing:
+    'The file needs these columns: {{columns}}. The template shows the layout.',
+  csv_column_duplicate:
+    'The file has more than one “{{column}}” column. Keep only one.',
+  csv_empty: 'This file has no rows below its header.',
+  csv_too_many_rows:
+    'This file has more than {{maxRowCount}} rows. Split it into smaller files.',
+  wallet_key_unavailable:
+    'This phone can’t read your wallet’s key. Restore the wallet with your recovery phrase.',
+  wallet_storage_failed:
+    'This phone couldn’t store the wallet securely. Please try again.',
+  wallet_phrase_mismatch:
+    'This recovery phrase belongs to another wallet. To switch wallets, remove the current one first.',
+  wallet_review_mismatch:
+    'This transfer differs from what you reviewed, so your wallet didn’t sign it. Cancel it and start again.',
+  wallet_domain_mismatch:
+    'Your wallet couldn’t confirm that this request is from Portolan, so it didn’t connect.',
+  wallet_order_pending:
+    'Our partner hasn’t accepted this conversion yet. Try signing again in a moment.',
 };

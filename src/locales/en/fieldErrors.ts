@@ -19,6 +19,40 @@ export const fieldErrors = {
     one: 'Use at most 1 decimal place.',
     other: 'Use at most {{count}} decimal places.',
   },
-  invalid_iban: 'This IBAN isn’t valid. Check it for typos.',
-  invalid_bic: 'Enter a valid SWIFT/BIC code of 8 or 11 characters.',
+  iban_invalid: 'This IBAN isn’t valid. Check it for typos.',
+  bic_invalid: 'Enter a valid SWIFT/BIC code of 8 or 11 characters.',
+  email_invalid: 'Enter a valid email address.',
+  email_taken: 'This email already has an account. Sign in instead.',
+  password_incorrect: 'This isn’t your current password.',
+  date_invalid: 'Check this date.',
+  too_young: 'You must be at least 18 years old.',
+  photo_invalid: 'We can’t read this photo. Take or choose another one.',
+  photo_too_large: 'This photo is too large. Take or choose another one.',
+  account_number_invalid: 'Enter 4 to 34 letters or digits.',
+  conflicts_with_iban: 'Give an IBAN or an account number, not both.',
+  country_invalid: 'We don’t recognize this country.',
+  currency_unsupported: 'This currency isn’t supported.',
+  stablecoin_mismatch: 'There’s no matching stablecoin for this currency.',
+  stablecoin_not_on_network: 'This stablecoin isn’t available on that network.',
+  amount_ambiguous:
+    'This can be read in two ways. Write it with two decimals, such as 1234.00.',
+  amount_negative: 'A payment can’t be negative.',
+  amount_invalid: 'Enter the amount as a number.',
+  amount_currency_mismatch: 'The amount’s symbol doesn’t match the currency.',
+  scientific_notation:
+    'Your spreadsheet shortened this number, so digits are lost. Enter it in full.',
+  extra_cells:
+    'This row has more cells than the header. Check for a stray comma.',
+  address_invalid: 'Enter a wallet address: 0x followed by 40 characters.',
+  address_checksum:
+    'This address has a typo. Copy it again from the recipient.',
+  network_unsupported:
+    'This address is for a network that Portolan doesn’t support.',
+  address_is_contract:
+    'This is a token’s contract, not a wallet. Anything sent to it would be lost.',
+  address_is_own: 'This is your own wallet address.',
+  payment_uri_invalid:
+    'We can’t read this payment request. Ask for the plain address.',
+  payment_uri_token_unsupported:
+    'This request is for a token that Portolan doesn’t support.',
 };

@@ -1,9 +1,43 @@
+import { account } from './account';
+import { transactions } from './transactions';
+import { activity } from './activity';
+import { home } from './home';
+import { menu } from './menu';
+import { receive } from './receive';
 import { common } from './common';
 import { errors } from './errors';
 import { fieldErrors } from './fieldErrors';
+import { device } from './device';
+import { auth } from './auth';
+import { legal } from './legal';
+import { convert } from './convert';
+import { pay } from './pay';
+import { paymentStatus } from './paymentStatus';
+import { review } from './review';
+import { suppliers } from './suppliers';
+import { verification } from './verification';
+import { vaults } from './vaults';
+import { wallet } from './wallet';
 
 export const en = {
+  account,
+  transactions,
+  activity,
+  home,
+  menu,
+  receive,
   common,
   errors,
   fieldErrors,
+  device,
+  auth,
+  legal,
+  verification,
+  convert,
+  pay,
+  paymentStatus,
+  review,
+  suppliers,
+  wallet,
+  vaults,
 };

@@ -4,7 +4,18 @@ type ApiState = ReturnType<typeof baseApi.reducer>;
 type CacheEntry = NonNullable<ApiState['queries'][string]>;
 
 /** The queries that a cold start without a network can show. */
-const PERSISTED_ENDPOINTS: string[] = ['getMe'];
+const PERSISTED_ENDPOINTS = [
+  'getProfile',
+  'getOverview',
+  'getValueHistory',
+  'listAccounts',
+  'listAssets',
+  'getWallet',
+  'listVaults',
+  'listCapabilities',
+  'listTransactionPages',
+  'getActivitySummary',
+];
 const MAX_ENTRIES_PER_ENDPOINT = 6;
 
 function countArguments({ originalArgs }: CacheEntry): number {

@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { AxiosError, getAdapter } from 'axios';
+
+import { saveTokens } from '../../../src/services/tokenStorage';
+import { createTransport } from '../../../src/services/transport';
+import { createFakeServices } from '../../support/createFakeServices';
+import { launchApp } from '../../support/renderApp';
+import { ID_PHOTO } from './members';
+import { API_URL } from './stack';
+
+/** The production transport, except that nothing passes while network is disconnected. */
+function createSwitchableTransport(network) {
+  const transport = createTransport(API_URL);
+  const httpAdapter = getAdapter('http');
+  return {
+    baseUrl: transport.baseUrl,
+    async adapter(config) {
+      if (!network.isConnected()) {
+        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      }
+      return httpAdapter(config);
+    },
+    connectSocket: (handlers) =>
+      transport.connectSocket({
+        ...handlers,
+        onEvent: (name, payload) =>
+          network.isConnected() && handlers.onEvent(name, payload),
+      }),
+  };
+}
+
+/** Renders the whole app against the real server: signed in as member, or as a fresh installation. */
+export async function renderAcceptanceApp(member?, serviceOverrides = {}) {
+  const deviceId = member?.deviceId ?? randomUUID();
+  const services = createFakeServices({
+    deviceIdentity: {
+      getDeviceId: async () => deviceId,
+      getDeviceName: () => 'Test phone',
+    },
+    photoPicker: {
+      pickPhoto: async () => ({ status: 'picked', file: ID_PHOTO }),
+    },
+    ...serviceOverrides,
+  });
+  services.transport = createSwitchableTransport(services.network);
+  if (member) {
+    await saveTokens(services.secureStorage, member);
+  }
+  await launchApp(services);
+  return { services };
+}
