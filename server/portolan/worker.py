@@ -8,17 +8,28 @@ from flask import Flask
 from portolan.accounts.tasks import poll_account_entries
 from portolan.auth.tasks import delete_expired_credentials
 from portolan.bank_transfers.tasks import poll_bank_transfers
+from portolan.conversions.tasks import cancel_unfunded_conversions, poll_conversions
 from portolan.core.settings import Settings
+from portolan.indexer.tasks import index_networks
 from portolan.kyc.tasks import poll_verifications
 from portolan.outbox.tasks import process_due_messages
 from portolan.rates.tasks import refresh_coin_prices, refresh_reference_rates
+from portolan.reconciliation.tasks import reconcile_balances
+from portolan.vaults.tasks import sample_vaults
+from portolan.wallets.tasks import rebroadcast_pending_steps
 
 TASK_INTERVAL_SECONDS = [
     (process_due_messages, 5),
     (poll_bank_transfers, 30),
+    (poll_conversions, 30),
+    (cancel_unfunded_conversions, 10),
+    (index_networks, 2),
+    (rebroadcast_pending_steps, 15),
+    (sample_vaults, 60),
     (poll_account_entries, 60),
     (poll_verifications, 30),
     (delete_expired_credentials, 3600),
+    (reconcile_balances, 3600),
     (refresh_coin_prices, 60),
     (refresh_reference_rates, 60),
 ]

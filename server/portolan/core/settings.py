@@ -8,6 +8,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 NetworkId = Literal["ethereum", "base", "arbitrum", "polygon"]
 
+DEFAULT_MAX_LOG_RANGE = 500
+
 
 class ServiceSettings(BaseModel):
     url: str
@@ -22,7 +24,7 @@ class NetworkSettings(BaseModel):
     rpc_url: SecretStr
     chain_id: int | None = None
     """Set only for a chain other than the network's mainnet."""
-    max_log_range: int = Field(default=500, ge=1)
+    max_log_range: int = Field(default=DEFAULT_MAX_LOG_RANGE, ge=1)
     """The number of blocks that the provider allows in one eth_getLogs call."""
 
 
@@ -60,6 +62,8 @@ class Settings(BaseSettings):
     encryption_key: SecretStr
     """A Fernet key, which protects ID photos and queued mail."""
     storage_url: str
+    metrics_token: SecretStr | None = Field(default=None, min_length=16)
+    """The bearer token of GET /metrics, which refuses every request without one."""
     trusted_proxy_count: int = Field(default=0, ge=0)
     """The number of reverse proxies that append to X-Forwarded-For."""
     rate_limits: RateLimitSettings = RateLimitSettings()

@@ -36,6 +36,8 @@ class EntryType(StrEnum):
     DEBIT = auto()
     NETWORK_FEE = auto()
     OPENING_BALANCE = auto()
+    WALLET_REMOVAL = auto()
+    """Empties the account of a removed wallet, whose assets stay on the chain."""
     REVERSAL = auto()
     """Undoes the debit of a failed transaction."""
     RETURN = auto()

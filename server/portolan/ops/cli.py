@@ -5,11 +5,19 @@ from flask.cli import AppGroup
 from portolan.ops import (
     accounts,
     assets,
+    audit,
     capabilities,
+    deletions,
     devices,
     invitations,
+    networks,
+    outbox,
+    reconciliation,
+    transactions,
     users,
+    vaults,
     verifications,
+    webhooks,
 )
 
 ops_group = AppGroup(
@@ -23,4 +31,12 @@ ops_group.add_command(capabilities.rail_group)
 ops_group.add_command(invitations.group)
 ops_group.add_command(users.group)
 ops_group.add_command(devices.group)
+ops_group.add_command(deletions.group)
 ops_group.add_command(verifications.group)
+ops_group.add_command(audit.group)
+ops_group.add_command(outbox.group)
+ops_group.add_command(reconciliation.reconcile_balances)
+ops_group.add_command(transactions.group)
+ops_group.add_command(webhooks.group)
+ops_group.add_command(networks.group)
+ops_group.add_command(vaults.group)

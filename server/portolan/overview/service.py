@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 
 from portolan.accounts.balances import list_balances
 from portolan.accounts.schemas import AccountBalance
@@ -11,6 +11,7 @@ from portolan.assets.service import get_asset
 from portolan.core.clock import get_now
 from portolan.core.database import db
 from portolan.core.money import ZERO
+from portolan.ledger.models import EntryType, LedgerEntry
 from portolan.overview.history import list_past_values
 from portolan.overview.schemas import (
     DailyValue,
@@ -22,6 +23,9 @@ from portolan.overview.schemas import (
 from portolan.rates.service import PriceTable, load_price_table
 from portolan.transactions.models import Direction, Transaction
 from portolan.users.models import User
+from portolan.vaults.positions import list_positions
+from portolan.wallets.balances import summarize_wallet
+from portolan.wallets.service import find_wallet
 
 
 @dataclass(frozen=True)
@@ -56,6 +60,7 @@ def get_overview(user: User) -> Overview:
     valuation = load_valuation(user)
     owned_values = valuation.list_owned_values()
     pending_values = [group.value for group in valuation.pending_groups]
+    wallet = find_wallet(user.id)
     return Overview(
         as_of=get_now(),
         currency=valuation.currency.id,
@@ -72,8 +77,8 @@ def get_overview(user: User) -> Overview:
             else valuation.sum_values(pending_values),
         ),
         accounts=describe_fiat_accounts(user, valuation.balances),
-        wallet=None,
-        vault_positions=[],
+        wallet=summarize_wallet(wallet, valuation.balances) if wallet else None,
+        vault_positions=list_positions(valuation.balances),
     )
 
 
@@ -99,6 +104,12 @@ def list_daily_values(
 def load_valuation(user: User) -> Valuation:
     currency = get_asset(user.display_currency)
     prices = load_price_table()
+    # A conversion's payout is in a balance already if it was final before the deposit.
+    is_credited = exists().where(
+        LedgerEntry.transaction_id == Transaction.id,
+        LedgerEntry.account_id.is_not(None),
+        LedgerEntry.type == EntryType.CREDIT,
+    )
     pending_rows = db.session.execute(
         select(
             Transaction.direction,
@@ -110,6 +121,7 @@ def load_valuation(user: User) -> Valuation:
             Transaction.user_id == user.id,
             Transaction.is_pending,
             Transaction.direction != Direction.IN,
+            ~is_credited,
         )
         .group_by(Transaction.direction, Transaction.currency)
     )

@@ -37,6 +37,8 @@ class PartnerModel(BaseModel):
         validate_by_name=True,
         serialize_by_alias=True,
         frozen=True,
+        # A logged validation error must not contain an account number.
+        hide_input_in_errors=True,
     )
 
 

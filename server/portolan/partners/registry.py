@@ -6,6 +6,7 @@ import httpx
 from flask import current_app
 
 from portolan.core.settings import ServiceSettings, Settings
+from portolan.partners.chain import ChainClient, ChainUnavailableError
 from portolan.partners.conversion import ConversionClient, ConversionPartner
 from portolan.partners.fiat import FiatClient, FiatPartner
 from portolan.partners.http import TIMEOUT_SECONDS
@@ -19,6 +20,7 @@ class Partners:
     verification: VerificationPartner
     conversion: ConversionPartner
     prices: PriceService
+    chains: dict[str, ChainClient]
 
 
 def create_partners(
@@ -43,9 +45,26 @@ def create_partners(
         prices=PriceClient(
             create_http_client(settings.price_service, "X-Cg-Pro-Api-Key")
         ),
+        chains={
+            network_id: ChainClient(
+                network_id,
+                network.rpc_url.get_secret_value(),
+                httpx.Client(timeout=TIMEOUT_SECONDS),
+            )
+            for network_id, network in settings.networks.items()
+        },
     )
 
 
 def get_partners() -> Partners:
     partners: Partners = current_app.extensions["partners"]
     return partners
+
+
+def get_chain(network_id: str) -> ChainClient:
+    chain = get_partners().chains.get(network_id)
+    if chain is None:
+        raise ChainUnavailableError(
+            f"network={network_id} has no RPC URL", network=network_id
+        )
+    return chain

@@ -4,6 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portolan.core.database import Base, CreatedAt, PrimaryKey, UserKey
@@ -39,6 +40,8 @@ class Quote(Base):
     network_fee: Mapped[Decimal | None]
     """The most that gas can cost, over all steps."""
     network_fee_currency: Mapped[str | None]
+    planned_steps: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
+    """The calls that the wallet will sign, as wallets.fees.PlannedStep."""
     partner_price_id: Mapped[str | None]
     arrival_estimate: Mapped[datetime]
 

@@ -9,9 +9,10 @@ from standardwebhooks import Webhook, WebhookVerificationError
 
 from portolan.accounts.entries import sync_account_entries
 from portolan.bank_transfers.service import sync_bank_transfer
+from portolan.conversions.service import sync_conversion
 from portolan.core.clock import get_now
 from portolan.core.database import db
-from portolan.core.errors import ApiError
+from portolan.core.errors import ApiError, NotFoundError
 from portolan.core.settings import PartnerSettings, get_settings
 from portolan.kyc.decisions import sync_verification
 from portolan.outbox.service import enqueue_message, handlers, register_handler
@@ -21,6 +22,7 @@ from portolan.webhooks.models import WebhookEvent
 EVENT_HANDLERS: dict[tuple[str, str], Callable[[Any], None]] = {
     ("fiat", "transfer.updated"): sync_bank_transfer,
     ("fiat", "account.updated"): sync_account_entries,
+    ("conversion", "order.updated"): sync_conversion,
     ("verification", "verification.updated"): sync_verification,
 }
 
@@ -65,6 +67,14 @@ def receive_webhook(partner: str, raw_body: bytes, headers: dict[str, str]) -> N
     )
     if new_event_id:
         enqueue_message(process_webhook, partner, new_event_id)
+
+
+def retry_webhook(partner: str, event_id: str) -> WebhookEvent:
+    event = db.session.get(WebhookEvent, (partner, event_id))
+    if event is None:
+        raise NotFoundError(f"{partner} webhook", event_id)
+    enqueue_message(process_webhook, partner, event_id)
+    return event
 
 
 @register_handler
