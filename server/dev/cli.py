@@ -8,7 +8,6 @@ from contextlib import ExitStack
 import click
 
 from dev import processes, stack_data
-from dev.paths import ROOT_DIRECTORY
 from dev.prerequisites import check_free_ports, check_services
 from dev.seed.logins import LOGINS
 from dev.seed.members import create_invitation_code, fund_member
@@ -72,7 +71,7 @@ def start_test_stack(
             processes.wait_for_response(expo, f"{settings.preview_url}/status")
         if command:
             with processes.run_process(
-                command, settings.build_environment(), ROOT_DIRECTORY
+                command, settings.build_environment(), is_foreground=True
             ) as process:
                 sys.exit(process.wait())
         click.echo(

@@ -7,7 +7,6 @@ import subprocess
 import sys
 from collections.abc import Iterator, Sequence
 from contextlib import AbstractContextManager, ExitStack, contextmanager
-from pathlib import Path
 
 import httpx
 
@@ -39,7 +38,7 @@ def build_beat_command(settings: StackSettings) -> list[str]:
 def build_api_command(host: str, port: int) -> list[str]:
     options = [
         "--worker-class=gevent",
-        "--graceful-timeout=1",
+        "--graceful-timeout=3",
         "--log-level=warning",
         "--no-control-socket",
         "--keep-alive=75",
@@ -68,7 +67,7 @@ def run_expo(settings: StackSettings) -> AbstractContextManager[Process]:
     if settings.is_test_stack:
         # Expo then neither reads the terminal nor watches files.
         environment["CI"] = "1"
-    return run_process(command, environment, ROOT_DIRECTORY)
+    return run_process(command, environment, is_foreground=True)
 
 
 def find_free_ports(port_count: int) -> list[int]:
@@ -84,9 +83,19 @@ def find_free_ports(port_count: int) -> list[int]:
 def run_process(
     command: Sequence[str],
     environment: dict[str, str],
-    directory: Path = SERVER_DIRECTORY,
+    *,
+    is_foreground: bool = False,
 ) -> Iterator[Process]:
-    process = subprocess.Popen(command, cwd=directory, env=os.environ | environment)
+    """Run a foreground command in the repository's root, and any other in server/.
+
+    Ctrl-C reaches only foreground commands, so that the others stop in reverse order.
+    """
+    process = subprocess.Popen(
+        command,
+        env=os.environ | environment,
+        cwd=ROOT_DIRECTORY if is_foreground else SERVER_DIRECTORY,
+        process_group=None if is_foreground else 0,
+    )
     try:
         yield process
     finally:

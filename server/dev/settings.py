@@ -12,6 +12,7 @@ load_dotenv(ROOT_DIRECTORY / ".env")
 
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1:5432/portolan_dev"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
+METRICS_TOKEN = "development-only-metrics-token"
 SANDBOX_API_KEY = "sandbox-api-key"
 WEBHOOK_SECRET = "whsec_cG9ydG9sYW4tc2FuZGJveC13ZWJob29rcw=="
 
@@ -26,6 +27,7 @@ def create_dev_settings(
         "redis_key_prefix": "portolan-dev",
         "jwt_secret": "development-only-jwt-secret-0123456789",
         "encryption_key": "ZGV2ZWxvcG1lbnQtb25seS1mZXJuZXQta2V5LTAxMjM=",
+        "metrics_token": METRICS_TOKEN,
         "storage_url": "../.dev/files",
         "mail": {
             "host": "127.0.0.1",

@@ -14,6 +14,7 @@ from portolan.core.events import socketio
 from portolan.core.openapi import configure_openapi
 from portolan.core.settings import MailSettings, Settings
 from portolan.mail.service import mail
+from portolan.monitoring.access_log import configure_access_log
 from portolan.ops.cli import ops_group
 from portolan.partners.registry import Partners
 from portolan.routes import BLUEPRINTS
@@ -37,6 +38,7 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
     app.extensions["partners"] = partners
     app.extensions["celery"] = create_celery_app(app, settings)
 
+    configure_access_log(app)
     configure_database(app, settings)
     configure_mail(app, settings.mail)
     configure_authentication(app, settings)

@@ -1,6 +1,7 @@
 """Starts the Anvil nodes, for pytest, the test stack and development alike."""
 
 import subprocess
+import sys
 from collections.abc import Iterable, Iterator
 from contextlib import ExitStack, contextmanager
 from datetime import timedelta
@@ -25,6 +26,8 @@ SECONDS_PER_YEAR = 365 * 24 * 60 * 60
 RAY = 10**27
 TOKEN_SUPPLY_MINOR_UNITS = 10**18
 RETAINED_STATE_COUNT = 1024
+# Shorter than the time to finality, so that a crash loses no block that the ledger mirrors.
+STATE_INTERVAL_SECONDS = 3
 
 
 @contextmanager
@@ -34,7 +37,7 @@ def run_nodes(
     """Run a node for each chain, which mines every transaction at once.
 
     A new chain's clock starts GENESIS_AGE in the past, so that seed data can have a
-    history. With state_directory, a node saves its state on exit and resumes from it.
+    history. With state_directory, a node saves its state there and resumes from it.
     """
     with ExitStack() as exit_stack:
         for chain in chains:
@@ -59,14 +62,22 @@ def run_node(chain: LocalChain, state_directory: Path | None) -> Iterator[None]:
     }
     if state_directory:
         options["state"] = state_directory / f"{chain.network}.json"
+        options["state-interval"] = STATE_INTERVAL_SECONDS
     arguments = [f"--{name}={value}" for name, value in options.items()]
     process = subprocess.Popen(
         [NODE_BIN_DIRECTORY / "anvil", "--quiet", *arguments],
         stdin=subprocess.DEVNULL,
         stdout=subprocess.PIPE,
+        # Ctrl-C must not stop a stack's node before the server that reads it.
+        process_group=0 if state_directory else None,
     )
     try:
-        wait_until(chain.web3.is_connected, f"starting Anvil on port={chain.port}")
+        wait_until(
+            lambda: process.poll() is not None or chain.web3.is_connected(),
+            f"starting Anvil on port={chain.port}",
+        )
+        if process.returncode is not None:
+            sys.exit(f"The {chain.network} node did not start. Run: npm run dev:reset")
         yield
     finally:
         process.terminate()

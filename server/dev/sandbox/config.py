@@ -19,7 +19,7 @@ class SandboxConfig(PartnerModel):
     reorder_webhooks: Probability = False
     drop_webhooks: Probability = False
     timeout_after_accept: Probability = False
-    error_rate: Probability = 0
+    error_rate: Probability = 0.0
     spread: StrictAmount | None = None
     """Like fixed_fee and fee_rate, replaces the standard term in every new price."""
     fixed_fee: StrictAmount | None = None

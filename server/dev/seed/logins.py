@@ -15,6 +15,7 @@ class Logins(RequestModel):
     individual: Login
     pending: Login
     wallet_phrase: str
+    wallet_address: str
     revoked_invitation_code: str
 
 

@@ -3,13 +3,15 @@
 from collections.abc import Callable
 from inspect import signature
 from typing import ParamSpec
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from flask import current_app
 from pydantic import validate_call
 from pydantic_core import to_jsonable_python
 
+from portolan.core.clock import get_now
 from portolan.core.database import call_after_commit, db
+from portolan.core.errors import NotFoundError
 from portolan.outbox.models import OutboxMessage
 
 Params = ParamSpec("Params")
@@ -49,3 +51,12 @@ def enqueue_message(
             PROCESS_TASK_NAME, [str(message.id)], retry=False, ignore_result=True
         )
     )
+
+
+def retry_message(message_id: UUID) -> OutboxMessage:
+    """End the backoff of a message. Waits for a worker that is running it."""
+    message = db.session.get(OutboxMessage, message_id, with_for_update=True)
+    if message is None:
+        raise NotFoundError("outbox message", message_id)
+    message.next_attempt_at = get_now()
+    return message

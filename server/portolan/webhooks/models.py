@@ -12,5 +12,5 @@ class WebhookEvent(Base):
     id: Mapped[str] = mapped_column(primary_key=True)
     type: Mapped[str]
     resource_id: Mapped[str]
-    created_at: Mapped[CreatedAt]
+    created_at: Mapped[CreatedAt] = mapped_column(index=True)
     processed_at: Mapped[datetime | None]

@@ -20,13 +20,15 @@ def format_setting(value):
     return value.get_secret_value() if isinstance(value, SecretStr) else str(value)
 
 
+def build_environment(settings, **overrides):
+    values = settings.model_dump(exclude_none=True) | overrides
+    return {name.upper(): format_setting(value) for name, value in values.items()}
+
+
 @contextmanager
 def run_api_process(settings, **overrides):
     """Yield an HTTP client. Its first request waits until the process has started."""
-    values = settings.model_dump(exclude_none=True) | overrides
-    environment = {
-        name.upper(): format_setting(value) for name, value in values.items()
-    }
+    environment = build_environment(settings, **overrides)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         options = [
             "--worker-class=gevent",
