@@ -119,11 +119,19 @@ class BatchPreview(ResponseModel):
     """Confirms the other rows afterwards. Both hashes are null while there is any error."""
 
 
+class RowTransaction(TransactionListItem):
+    """Has the terms that the wallet checks when signing resumes."""
+
+    total: Amount
+    max_network_fee: Amount | None
+    counterparty: Counterparty
+
+
 class RowProgress(ResponseModel):
     id: UUID
     row_number: int
     is_payable: bool
-    transaction: TransactionListItem | None
+    transaction: RowTransaction | None
 
 
 class SavedBatch(ResponseModel):
@@ -141,6 +149,8 @@ class BatchSummary(SavedBatch):
     payable_count: int
     """Rows that are unconfirmed, failed or cancelled."""
     pending_count: int
+    unsigned_count: int
+    """The pending rows that await a signature."""
     completed_count: int
 
 

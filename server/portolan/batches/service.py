@@ -71,12 +71,14 @@ def describe_progress(batch: Batch) -> BatchProgress:
 
 def list_batches(user_id: UUID, query: PageQuery) -> BatchPage:
     is_completed = Transaction.status == TransactionStatus.COMPLETED
+    is_unsigned = Transaction.status == TransactionStatus.AWAITING_SIGNATURE
     is_payable = Transaction.id.is_(None) | Transaction.status.in_(RETRYABLE_STATUSES)
     counts = (
         select(
             func.count().label("row_count"),
             func.count().filter(is_payable).label("payable_count"),
             func.count().filter(Transaction.is_pending).label("pending_count"),
+            func.count().filter(is_unsigned).label("unsigned_count"),
             func.count().filter(is_completed).label("completed_count"),
         )
         .select_from(BatchRow)

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from portolan.core.errors import ApiError
 from portolan.core.schemas import ErrorBody
+from portolan.partners.fiat import Charges
 from portolan.payments.quoting import build_quote, calculate_total_cost
 from portolan.payments.schemas import PaymentRoute
 from portolan.quotes.builder import QuoteContext
@@ -28,10 +29,13 @@ def build_payment_request(
 
 
 def compare_routes(
-    context: QuoteContext, supplier: Supplier, amount_due: Decimal
+    context: QuoteContext,
+    supplier: Supplier,
+    amount_due: Decimal,
+    charges: Charges | None,
 ) -> list[PaymentRoute]:
     routes = [
-        price_route(context, supplier, option, amount_due)
+        price_route(context, supplier, option, amount_due, charges)
         for option in list_payment_options(context, supplier)
     ]
     routes.sort(
@@ -58,12 +62,13 @@ def price_route(
     supplier: Supplier,
     option: PaymentOption,
     amount_due: Decimal,
+    charges: Charges | None,
 ) -> PaymentRoute:
     route = PaymentRoute(option=option)
+    request = build_payment_request(option, amount_due)
+    request.charges = charges
     try:
-        quote = build_quote(
-            context, build_payment_request(option, amount_due), supplier
-        )
+        quote = build_quote(context, request, supplier)
         route.terms = QuoteTerms.model_validate(quote)
         route.total_cost = calculate_total_cost(context, quote)
         check_quotes(context, [quote])

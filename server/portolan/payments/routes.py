@@ -29,7 +29,10 @@ blueprint = APIBlueprint("payments", __name__, tag="Payments")
 def list_payment_routes(query: PaymentRouteQuery) -> PaymentRouteList:
     context = QuoteContext(get_current_user(), get_current_device_id())
     routes = compare_routes(
-        context, get_supplier(context.user.id, query.supplier_id), query.amount
+        context,
+        get_supplier(context.user.id, query.supplier_id),
+        query.amount,
+        query.charges,
     )
     return PaymentRouteList(
         items=routes, display_currency=context.user.display_currency

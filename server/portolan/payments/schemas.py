@@ -8,6 +8,7 @@ from portolan.core.schemas import (
     RequestModel,
     ResponseModel,
 )
+from portolan.partners.fiat import Charges
 from portolan.quotes.schemas import QuoteTerms
 from portolan.suppliers.schemas import PaymentOption
 
@@ -20,6 +21,7 @@ class PaymentRequest(RequestModel):
 class PaymentRouteQuery(RequestModel):
     supplier_id: UUID
     amount: PositiveAmount
+    charges: Charges | None = None
 
 
 class PaymentRoute(ResponseModel):

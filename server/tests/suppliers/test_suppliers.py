@@ -105,6 +105,14 @@ def test_search_treats_wildcards_as_text(member, supplier):
     assert list_names(member.client, search="%") == []
 
 
+def test_iban_filter_returns_only_that_account(member, supplier):
+    create_supplier(member.client, CRYPTO_SUPPLIER)
+
+    assert list_names(member.client, iban=supplier["iban"].lower()) == [
+        supplier["name"]
+    ]
+
+
 def test_cursor_continues_in_name_order(member):
     for name in ("Cedar", "alder", "Birch"):
         create_supplier(member.client, name=name)
