@@ -41,7 +41,10 @@ export function useErrorMessage(): (error: unknown) => string {
       if (!isApiError(error)) {
         return t('errors.unknown');
       }
-      const key = `errors.${error.code}`;
+      const key =
+        error.code === 'limit_exceeded'
+          ? `errors.limit_exceeded_${error.details.limitType}`
+          : `errors.${error.code}`;
       return isTranslationKey(key)
         ? t(key, formatDetails(error.details, formatters))
         : t('errors.unknown');

@@ -6,14 +6,27 @@ import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { BatchAmountsScreen } from '../screens/batches/BatchAmountsScreen';
+import { BatchesScreen } from '../screens/batches/BatchesScreen';
+import { BatchProgressScreen } from '../screens/batches/BatchProgressScreen';
+import { BatchReviewScreen } from '../screens/batches/BatchReviewScreen';
+import { BatchRowScreen } from '../screens/batches/BatchRowScreen';
+import { BatchSuppliersScreen } from '../screens/batches/BatchSuppliersScreen';
 import { ConvertScreen } from '../screens/convert/ConvertScreen';
 import { InvoiceScanScreen } from '../screens/pay/InvoiceScanScreen';
 import { PaymentFormScreen } from '../screens/pay/PaymentFormScreen';
 import { PaymentRecoveryScreen } from '../screens/review/PaymentRecoveryScreen';
 import { PaymentStatusScreen } from '../screens/review/PaymentStatusScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
+import { CapabilitiesScreen } from '../screens/settings/CapabilitiesScreen';
+import { DataDeletionScreen } from '../screens/settings/DataDeletionScreen';
+import { DevicesScreen } from '../screens/settings/DevicesScreen';
 import { LegalScreen } from '../screens/settings/LegalScreen';
+import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
+import { ProfileScreen } from '../screens/settings/ProfileScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SupplierFormScreen } from '../screens/suppliers/SupplierFormScreen';
+import { SupplierImportScreen } from '../screens/suppliers/SupplierImportScreen';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen';
 import { VerificationScreen } from '../screens/verification/VerificationScreen';
 import { ReceiveScreen } from '../screens/receive/ReceiveScreen';
@@ -103,6 +116,31 @@ export function RootNavigator({
               name="VaultActivity"
               component={VaultActivityScreen}
             />
+            <Stack.Screen
+              name="SupplierImport"
+              component={SupplierImportScreen}
+            />
+            <Stack.Screen name="Batches" component={BatchesScreen} />
+            <Stack.Screen
+              name="BatchSuppliers"
+              component={BatchSuppliersScreen}
+            />
+            <Stack.Screen name="BatchAmounts" component={BatchAmountsScreen} />
+            <Stack.Screen name="BatchReview" component={BatchReviewScreen} />
+            <Stack.Screen name="BatchRow" component={BatchRowScreen} />
+            <Stack.Screen
+              name="BatchProgress"
+              component={BatchProgressScreen}
+            />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Capabilities" component={CapabilitiesScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
+            <Stack.Screen
+              name="PasswordChange"
+              component={PasswordChangeScreen}
+            />
+            <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>

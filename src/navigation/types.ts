@@ -4,7 +4,8 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type {
   QuoteRequest,
   QuoteResponse,
-  SupplierRequest,
+  RowPreview,
+  SupplierResponse,
 } from '../store/api/generated';
 
 /** Initial values of the payment form. */
@@ -12,6 +13,11 @@ export interface PaymentDefaults {
   /** What the supplier receives. */
   amount?: string;
   reference?: string;
+  fromAsset?: string;
+  toAsset?: string;
+}
+
+export interface ConversionDefaults {
   fromAsset?: string;
   toAsset?: string;
 }
@@ -83,15 +89,21 @@ export type RootStackParams = {
   SupplierForm:
     | {
         supplierId?: string;
-        defaults?: Partial<SupplierRequest>;
+        defaults?: Partial<SupplierResponse>;
         payment?: PaymentDefaults;
       }
     | undefined;
   SupplierImport: undefined;
   PaymentForm: { supplierId: string } & PaymentDefaults;
   InvoiceScan: undefined;
-  Convert: { fromAsset?: string } | undefined;
+  Convert: ConversionDefaults | undefined;
   Batches: undefined;
+  BatchSuppliers: undefined;
+  BatchAmounts: { suppliers: SupplierResponse[] };
+  /** Reviews one row, or without `rowId` every unpaid row. */
+  BatchReview: { batchId: string; rowId?: string };
+  BatchRow: { batchId: string; row: RowPreview };
+  BatchProgress: { batchId: string };
   PaymentRecovery: undefined;
   Review: { request: QuoteRequest; quote: QuoteResponse };
   PaymentStatus: { transactionId: string };

@@ -4,7 +4,6 @@ import {
   type PaymentRequest,
   type TransactionResponse,
 } from './api/generated';
-import { scheduleInvalidation } from './api/scheduledInvalidation';
 import type { AppThunk } from './createAppStore';
 import { clearPendingPayment, setPendingPayment } from './pendingPaymentSlice';
 
@@ -42,14 +41,16 @@ export function sendPendingPayment(
     if (!transaction) {
       return { status: 'rejected', error };
     }
-    await dispatch(
-      api.util.upsertQueryData(
-        'getTransaction',
-        { transactionId: transaction.id },
-        transaction,
-      ),
+    // The status screen then needs no request, in case the connection drops now.
+    dispatch(
+      api.util.upsertQueryEntries([
+        {
+          endpointName: 'getTransaction',
+          arg: { transactionId: transaction.id },
+          value: transaction,
+        },
+      ]),
     );
-    dispatch(scheduleInvalidation(['Transactions', 'Overview', 'Accounts']));
     return { status: 'created', transaction };
   };
 }

@@ -1,17 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
-  createMigrate,
   createTransform,
-  type MigrationManifest,
   type PersistConfig,
+  type PersistedState,
 } from 'redux-persist';
+import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { selectPersistedCache } from './api/persistedCache';
 import type { RootState } from './rootReducer';
 
-/** Increase it when a persisted slice or response changes shape, and add a migration under the new number. */
-const STATE_VERSION = 1;
-const MIGRATIONS: MigrationManifest = {};
+/** Increase it when a persisted response changes shape. */
+const CACHE_VERSION = 1;
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'preferences',
@@ -20,11 +19,24 @@ const PERSISTED_SLICES: (keyof RootState)[] = [
 ];
 const WRITE_THROTTLE_MS = 500;
 
+/** Keeps the other slices, which cannot be refetched. */
+async function discardIncompatibleCache(
+  state: PersistedState,
+): Promise<PersistedState> {
+  if (!state || state._persist.version === CACHE_VERSION) {
+    return state;
+  }
+  const { api, ...otherSlices } = state as typeof state & Partial<RootState>;
+  return otherSlices;
+}
+
 export const persistConfig: PersistConfig<RootState> = {
   key: 'portolan',
   storage: AsyncStorage,
-  version: STATE_VERSION,
-  migrate: createMigrate(MIGRATIONS),
+  version: CACHE_VERSION,
+  migrate: discardIncompatibleCache,
+  // A field that a later release adds to a slice gets its initial value.
+  stateReconciler: autoMergeLevel2,
   whitelist: PERSISTED_SLICES,
   transforms: [
     createTransform(selectPersistedCache, null, { whitelist: ['api'] }),

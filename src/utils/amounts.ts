@@ -65,6 +65,11 @@ export function subtractAmounts(left: string, right: string): string {
   return fromMinorUnits(leftUnits.subtract(rightUnits), decimals);
 }
 
+export function multiplyAmounts(left: string, right: string): string {
+  const { leftUnits, rightUnits, decimals } = alignAmounts(left, right);
+  return fromMinorUnits(leftUnits.multiply(rightUnits), decimals * 2);
+}
+
 /** Returns -1, 0 or 1 if `left` is less than, equal to or greater than `right`. */
 export function compareAmounts(left: string, right: string): number {
   const { leftUnits, rightUnits } = alignAmounts(left, right);
@@ -77,4 +82,14 @@ export function isZeroAmount(amount: string): boolean {
 
 export function negateAmount(amount: string): string {
   return subtractAmounts('0', amount);
+}
+
+/** Rounds a non-negative `amount` up to `decimals` fraction digits, so that a maximum is never understated. */
+export function roundAmountUp(amount: string, decimals: number): string {
+  const { integer, fraction } = splitAmount(amount);
+  if (fraction.length <= decimals) {
+    return amount;
+  }
+  const truncatedUnits = bigInt(integer + fraction.slice(0, decimals));
+  return fromMinorUnits(truncatedUnits.add(1), decimals);
 }

@@ -69,4 +69,8 @@ export const errors = {
     'Your wallet couldn’t confirm that this request is from Portolan, so it didn’t connect.',
   wallet_order_pending:
     'Our partner hasn’t accepted this conversion yet. Try signing again in a moment.',
+  batch_changed: 'This batch has changed. Check it again before you confirm.',
+  max_debit_exceeded:
+    'Prices moved: the total is now {{total}}, above the {{maxDebit}} that you confirmed. Check the new totals.',
+  batch_row_paid: 'This has already been paid, so it can’t be changed.',
 };

@@ -55,4 +55,12 @@ export const fieldErrors = {
     'We can’t read this payment request. Ask for the plain address.',
   payment_uri_token_unsupported:
     'This request is for a token that Portolan doesn’t support.',
+  differs_from_saved:
+    'This differs from your saved supplier. If their details really changed, edit the supplier first.',
+  supplier_unknown:
+    'No saved supplier has this name. Correct it, or add their bank details or wallet address.',
+  supplier_ambiguous:
+    'Several saved suppliers have this name. Add the account or address to pay.',
+  similar_address:
+    'This looks like a saved supplier’s address, but it’s a different one. Check it with them.',
 };

@@ -1,4 +1,6 @@
 import { account } from './account';
+import { batches } from './batches';
+import { csvImport } from './csvImport';
 import { transactions } from './transactions';
 import { activity } from './activity';
 import { home } from './home';
@@ -14,6 +16,7 @@ import { convert } from './convert';
 import { pay } from './pay';
 import { paymentStatus } from './paymentStatus';
 import { review } from './review';
+import { settings } from './settings';
 import { suppliers } from './suppliers';
 import { verification } from './verification';
 import { vaults } from './vaults';
@@ -33,11 +36,14 @@ export const en = {
   auth,
   legal,
   verification,
+  settings,
   convert,
   pay,
   paymentStatus,
   review,
   suppliers,
+  csvImport,
+  batches,
   wallet,
   vaults,
 };

@@ -1,0 +1,52 @@
+export const suppliers = {
+  title: 'Suppliers',
+  search: 'Search suppliers',
+  add: 'Add supplier',
+  addFirst: 'Add your first supplier',
+  import: 'Import CSV',
+  edit: 'Edit supplier',
+  emptyTitle: 'No suppliers yet',
+  emptyHint:
+    'Add a supplier’s bank details or wallet address once, then pay them in a few taps.',
+  fields: {
+    name: 'Name',
+    nameHint: 'As their bank has it.',
+    country: 'Country',
+    currency: 'Currency',
+    methods: 'How they get paid',
+    method: 'Usual way to pay',
+    accountType: 'Account details',
+    iban: 'IBAN',
+    accountNumber: 'Account number',
+    swift: 'SWIFT/BIC',
+    city: 'City',
+    swiftHint: 'Needed for SWIFT, but not for SEPA.',
+    addressLine: 'Street address',
+    address: 'Wallet address',
+    walletAsset: 'Stablecoin and network',
+    walletAssetHint:
+      'Ask your supplier which network they use. Money sent on another one can be lost.',
+    noWalletAsset: 'Choose a currency that has a stablecoin first.',
+  },
+  methods: { bank: 'Bank', crypto: 'Wallet', both: 'Both' },
+  accountTypes: { iban: 'IBAN', accountNumber: 'No IBAN' },
+  scannedHint:
+    'This IBAN is new to you. If a supplier says that their bank details changed, check with them by phone first.',
+  save: 'Save supplier',
+  saved: '{{name}} saved',
+  similarAddress: {
+    title: 'This looks like a saved address',
+    message:
+      'It starts and ends like the address of {{name}}, but it’s a different one. Scammers make look-alike addresses for you to copy by mistake.',
+    savedAddress: 'Saved address',
+    newAddress: 'New address',
+    confirm: 'Save anyway',
+    cancel: 'Check the address',
+  },
+  deletion: {
+    action: 'Delete supplier',
+    title: 'Delete {{name}}?',
+    message: 'Your past payments to them stay in Activity.',
+    done: '{{name}} deleted',
+  },
+};
