@@ -10,8 +10,7 @@ const PHOTOS_USAGE =
 const FACE_ID_USAGE =
   'Portolan uses Face ID to unlock the app and to confirm payments.';
 
-/** Everything but the API URL. The dev entry's config extends it. */
-export const baseConfig: ExpoConfig = {
+const baseConfig: ExpoConfig = {
   name: 'Portolan',
   slug: 'portolan',
   scheme: 'portolan',

@@ -41,6 +41,7 @@ export const browserServices: Partial<AppServices> = {
   secureStorage,
   network,
   screenCapture,
+  nativeAppearance: { setAppearance: () => undefined },
   localAuthentication: fakeAuthentication,
   sharing: browserSharing,
   photoPicker: browserPhotoPicker,

@@ -14,7 +14,7 @@ import { useAppSelector } from '../store/hooks';
 import type { AppServices } from '../types/services';
 import { AppThemeProvider } from './AppThemeProvider';
 import { LocaleProvider } from './LocaleProvider';
-import { ServicesContext } from './ServicesContext';
+import { ServicesContext, useServices } from './ServicesContext';
 
 interface PreferenceProvidersProps {
   children: ReactNode;
@@ -25,6 +25,13 @@ function PreferenceProviders({ children }: PreferenceProvidersProps) {
   const isRestoring = useAppSelector(
     (state) => state.session.status === 'restoring',
   );
+  const { nativeAppearance } = useServices();
+
+  useEffect(
+    () => nativeAppearance.setAppearance(appearance),
+    [nativeAppearance, appearance],
+  );
+
   if (isRestoring) {
     return null;
   }

@@ -19,11 +19,12 @@ export function useBiometricsSetting() {
     void localAuthentication.hasBiometrics().then(setHasBiometrics);
   }, [localAuthentication]);
 
-  /** Turning the lock off needs the prompt too, or anyone holding the unlocked phone could do it. */
   async function setBiometricsEnabled(
     biometricsEnabled: boolean,
   ): Promise<boolean> {
-    if (!(await authenticateUser(t('auth.biometrics.prompt')))) {
+    // Turning the lock off needs the prompt too, unless this device could never pass it.
+    const needsPrompt = biometricsEnabled || hasBiometrics !== false;
+    if (needsPrompt && !(await authenticateUser(t('auth.biometrics.prompt')))) {
       return false;
     }
     const result = await updateProfile({

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { setNetworkConnected } from '../store/connectivitySlice';
 import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
@@ -53,24 +53,31 @@ function useServerProbe(): void {
     ({ connectivity }) =>
       connectivity.isNetworkConnected && !connectivity.isServerReachable,
   );
+  const delayMs = useRef(INITIAL_PROBE_DELAY_MS);
 
   useEffect(() => {
-    if (!shouldProbe) {
-      return;
-    }
     let isStopped = false;
     let timer: ReturnType<typeof setTimeout>;
 
-    function scheduleProbe(delayMs: number) {
+    function scheduleProbe() {
       timer = setTimeout(async () => {
+        delayMs.current = Math.min(delayMs.current * 2, MAX_PROBE_DELAY_MS);
         await dispatch(refreshCache());
         if (!isStopped) {
-          scheduleProbe(Math.min(delayMs * 2, MAX_PROBE_DELAY_MS));
+          scheduleProbe();
         }
-      }, delayMs);
+      }, delayMs.current);
     }
 
-    scheduleProbe(INITIAL_PROBE_DELAY_MS);
+    if (shouldProbe) {
+      scheduleProbe();
+    } else {
+      // The backoff outlasts a short recovery, because the refetch after it can fail again.
+      timer = setTimeout(
+        () => (delayMs.current = INITIAL_PROBE_DELAY_MS),
+        MAX_PROBE_DELAY_MS,
+      );
+    }
     return () => {
       isStopped = true;
       clearTimeout(timer);
@@ -78,15 +85,25 @@ function useServerProbe(): void {
   }, [dispatch, shouldProbe]);
 }
 
-/** Keeps the cache and the offline state current during a session. */
-export function useServerSync(): void {
+/** Ignores a return from the inactive state, which iOS enters for every biometric prompt. */
+function useForegroundRefresh(): void {
   const dispatch = useAppDispatch();
-  useSocketEvents();
-  useNetworkState();
-  useServerProbe();
+  const wasInBackground = useRef(false);
+
   useAppStateListener((state) => {
-    if (state === 'active') {
+    if (state === 'background') {
+      wasInBackground.current = true;
+    } else if (state === 'active' && wasInBackground.current) {
+      wasInBackground.current = false;
       void dispatch(refreshCache());
     }
   });
+}
+
+/** Keeps the cache and the offline state current during a session. */
+export function useServerSync(): void {
+  useSocketEvents();
+  useNetworkState();
+  useServerProbe();
+  useForegroundRefresh();
 }

@@ -6,17 +6,10 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 
-import { isApiError } from '../services/apiError';
+import { getFieldErrorCodes } from '../services/apiError';
 import { isTranslationKey } from '../services/i18n';
 import { useErrorMessage } from './useErrorMessage';
 import { useTranslation } from './useTranslation';
-
-function getFieldErrorCodes(error: unknown): Record<string, string> {
-  if (!isApiError(error) || error.code !== 'validation_failed') {
-    return {};
-  }
-  return (error.details.fields ?? {}) as Record<string, string>;
-}
 
 /**
  * Shows a failed request on `form`: field errors beside their fields, and a summary in

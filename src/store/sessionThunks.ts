@@ -19,8 +19,11 @@ function clearUserState(reason?: SessionEndReason): AppThunk<Promise<void>> {
     dispatch(sessionEnded(reason));
     dispatch(baseApi.util.resetApiState());
     deviceConfirmation.resolveRequests(false);
-    await flushPersistedState();
-    services.sharing.deleteSharedFiles();
+    try {
+      await flushPersistedState();
+    } finally {
+      services.sharing.deleteSharedFiles();
+    }
   };
 }
 

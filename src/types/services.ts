@@ -2,6 +2,9 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+import type { WalletSigner } from '../services/wallet/types';
+import type { Appearance } from '../styles/theme';
+
 export type Unsubscribe = () => void;
 
 /** The keychain or keystore. Keys may contain letters, digits, `.`, `-` and `_`. */
@@ -93,6 +96,11 @@ export interface ScreenCapture {
   protectAppSwitcher(): Promise<void>;
 }
 
+export interface NativeAppearance {
+  /** Applies appearance to the views that the system draws, such as the keyboard and date dialogs. */
+  setAppearance(appearance: Appearance): void;
+}
+
 export interface DeviceIdentity {
   /** Returns the random, secret ID of this installation. */
   getDeviceId(): Promise<string>;
@@ -145,6 +153,8 @@ export interface AppServices {
   clipboard: Clipboard;
   haptics: Haptics;
   screenCapture: ScreenCapture;
+  nativeAppearance: NativeAppearance;
+  walletSigner: WalletSigner;
   DatePicker: ComponentType<DatePickerProps>;
   QrScanner: ComponentType<QrScannerProps>;
 }

@@ -80,6 +80,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}) {
       allowCapture: jest.fn(async () => undefined),
       protectAppSwitcher: jest.fn(async () => undefined),
     },
+    nativeAppearance: { setAppearance: jest.fn() },
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     QrScanner: (props) => <View testID="qr-scanner" {...props} />,
     ...overrides,

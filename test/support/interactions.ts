@@ -12,6 +12,10 @@ export function pressButton(name: string | RegExp) {
   return pressControl('button', name);
 }
 
+export function openTab(name: string) {
+  return pressControl('tab', name);
+}
+
 export async function fillField(label: string | RegExp, text: string) {
   const field = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(field, text));

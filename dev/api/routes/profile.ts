@@ -1,4 +1,5 @@
 import type {
+  CapabilityResponse,
   DeviceResponse,
   ProfileResponse,
 } from '../../../src/store/api/generated';
@@ -55,13 +56,34 @@ export function createDevice(
   };
 }
 
+export function createCapability(
+  overrides: Partial<CapabilityResponse> = {},
+): CapabilityResponse {
+  return {
+    rail: 'SEPA',
+    currency: 'EUR',
+    direction: 'both',
+    corridors: [],
+    perTxLimit: '25000.00',
+    dailyLimit: '100000.00',
+    remainingDailyLimit: '100000.00',
+    legacy: false,
+    ...overrides,
+  };
+}
+
 export interface ProfileRecords {
   user: ProfileResponse;
   devices: DeviceResponse[];
+  capabilities: CapabilityResponse[];
 }
 
 export function addProfileRoutes(server: InMemoryServer): ProfileRecords {
-  const records = { user: createProfile(), devices: [createDevice()] };
+  const records = {
+    user: createProfile(),
+    devices: [createDevice()],
+    capabilities: [createCapability()],
+  };
   const updateUser = (changes: Partial<ProfileResponse>) =>
     Object.assign(records.user, changes);
 
@@ -82,6 +104,9 @@ export function addProfileRoutes(server: InMemoryServer): ProfileRecords {
   server.setHandler('cancelDeletionRequest', () =>
     updateUser({ deletionRequestedAt: null }),
   );
+  server.setHandler('listCapabilities', () => ({
+    items: records.capabilities,
+  }));
   server.setHandler('listDevices', () => ({
     items: records.devices,
     nextCursor: null,

@@ -17,12 +17,13 @@ interface ProfileLoaderProps {
 export function ProfileLoader({ children }: ProfileLoaderProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  // The request at launch also detects an unreachable server, however recent the cache is.
   const {
     currentData: user,
     error,
     isFetching,
     refetch,
-  } = useGetProfileQuery();
+  } = useGetProfileQuery(undefined, { refetchOnMountOrArgChange: true });
   useServerSync();
 
   if (user) {

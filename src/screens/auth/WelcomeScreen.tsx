@@ -10,6 +10,7 @@ import {
   TextField,
 } from '../../components/common';
 import { BrandedScreen } from '../../components/session/BrandedScreen';
+import { StoredWalletsLink } from '../../components/wallet/StoredWalletsLink';
 import { useServices } from '../../context/ServicesContext';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSubmitError } from '../../hooks/useSubmitError';
@@ -111,6 +112,7 @@ export function WelcomeScreen({
           />
         </View>
       </Card>
+      <StoredWalletsLink />
     </BrandedScreen>
   );
 }

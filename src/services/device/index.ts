@@ -5,6 +5,7 @@ import { createDeviceIdentity } from './deviceIdentity';
 import { documentPicker } from './documentPicker';
 import { haptics } from './haptics';
 import { localAuthentication } from './localAuthentication';
+import { nativeAppearance } from './nativeAppearance';
 import { network } from './network';
 import { photoPicker } from './photoPicker';
 import { QrScanner } from './QrScanner';
@@ -24,6 +25,7 @@ export const expoServices = {
   clipboard,
   haptics,
   screenCapture,
+  nativeAppearance,
   DatePicker,
   QrScanner,
 } satisfies Partial<AppServices>;

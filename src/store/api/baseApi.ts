@@ -8,6 +8,8 @@ const UNUSED_DATA_LIFETIME_SECONDS = 60 * 60;
 
 export const baseApi = createApi({
   baseQuery,
+  // Transaction lists have their own tag, because an event patches them instead of refetching them.
+  tagTypes: ['TransactionPages'],
   refetchOnMountOrArgChange: MAX_AGE_ON_MOUNT_SECONDS,
   keepUnusedDataFor: UNUSED_DATA_LIFETIME_SECONDS,
   extractRehydrationInfo(action, { reducerPath }) {

@@ -1,4 +1,5 @@
 import type { BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import type { AxiosRequestConfig } from 'axios';
 
 import {
   type ApiError,
@@ -7,6 +8,8 @@ import {
 } from '../../services/apiError';
 import { setServerReachable } from '../connectivitySlice';
 import type { StoreDependencies } from '../dependencies';
+
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 interface QueryArguments {
   url: string;
@@ -23,9 +26,9 @@ function isFile(value: unknown): boolean {
 }
 
 /** A body that holds a file is sent as multipart form data, and any other body as JSON. */
-function encodeBody(body: object | undefined): object | undefined {
+function encodeBody(body: object | undefined): AxiosRequestConfig {
   if (!body || !Object.values(body).some(isFile)) {
-    return body;
+    return { data: body };
   }
   const formData = new FormData();
   for (const [name, value] of Object.entries(body)) {
@@ -33,7 +36,7 @@ function encodeBody(body: object | undefined): object | undefined {
       formData.append(name, value);
     }
   }
-  return formData;
+  return { data: formData, timeout: UPLOAD_TIMEOUT_MS };
 }
 
 export const baseQuery: BaseQueryFn<QueryArguments, unknown, ApiError> = async (
@@ -48,7 +51,7 @@ export const baseQuery: BaseQueryFn<QueryArguments, unknown, ApiError> = async (
         url,
         method,
         params,
-        data: encodeBody(body),
+        ...encodeBody(body),
       });
       return { data: response.data };
     } catch (cause) {

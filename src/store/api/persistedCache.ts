@@ -8,7 +8,7 @@ const PERSISTED_ENDPOINTS = [
   'getProfile',
   'getOverview',
   'getValueHistory',
-  'listAccounts',
+  'getWallet',
   'listAssets',
   'getWallet',
   'listVaults',

@@ -1,4 +1,5 @@
 import type { AppThunk } from '../createAppStore';
+import { CURSOR_PAGINATION } from './cursorPagination';
 import {
   api,
   type ListTransactionsApiArg,
@@ -25,29 +26,24 @@ function getListTag(filters: TransactionFilters) {
   return { type: 'TransactionPages', id: serializeFilters(filters) } as const;
 }
 
-export const transactionPagesApi = api
-  .enhanceEndpoints({ addTagTypes: ['TransactionPages'] })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      listTransactionPages: build.infiniteQuery<
-        TransactionPage,
-        TransactionFilters,
-        string | null
-      >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (lastPage) => lastPage.nextCursor,
-        },
-        query: ({ queryArg, pageParam }) => ({
-          url: '/transactions',
-          params: { ...queryArg, cursor: pageParam ?? undefined },
-        }),
-        serializeQueryArgs: ({ endpointName, queryArgs }) =>
-          `${endpointName}(${serializeFilters(queryArgs)})`,
-        providesTags: (_result, _error, filters) => [getListTag(filters)],
+export const transactionPagesApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listTransactionPages: build.infiniteQuery<
+      TransactionPage,
+      TransactionFilters,
+      string | null
+    >({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg, pageParam }) => ({
+        url: '/transactions',
+        params: { ...queryArg, cursor: pageParam ?? undefined },
       }),
+      serializeQueryArgs: ({ endpointName, queryArgs }) =>
+        `${endpointName}(${serializeFilters(queryArgs)})`,
+      providesTags: (_result, _error, filters) => [getListTag(filters)],
     }),
-  });
+  }),
+});
 
 export const { useListTransactionPagesInfiniteQuery } = transactionPagesApi;
 

@@ -28,7 +28,7 @@ function findHomeTab() {
 }
 
 describe('with a password', () => {
-  it('opens Home for a verified user', async () => {
+  test('opens Home for a verified user', async () => {
     await openSignIn();
 
     await submitPassword(PASSWORD);
@@ -36,7 +36,7 @@ describe('with a password', () => {
     expect(await findHomeTab()).toBeSelected();
   });
 
-  it('opens Verification for an unverified user', async () => {
+  test('opens Verification for an unverified user', async () => {
     await openSignIn({ user: { kycStatus: 'pending' } });
 
     await submitPassword(PASSWORD);
@@ -46,7 +46,7 @@ describe('with a password', () => {
     ).toBeVisible();
   });
 
-  it('sends the device ID and name', async () => {
+  test('sends the device ID and name', async () => {
     const { api, services } = await openSignIn();
 
     await submitPassword(PASSWORD);
@@ -64,7 +64,7 @@ describe('with a password', () => {
     ]);
   });
 
-  it('shows an error for a wrong password', async () => {
+  test('shows an error for a wrong password', async () => {
     await openSignIn();
 
     await submitPassword('incorrect password');
@@ -74,7 +74,7 @@ describe('with a password', () => {
     );
   });
 
-  it('succeeds on a retry after a timeout', async () => {
+  test('succeeds on a retry after a timeout', async () => {
     const { api } = await openSignIn();
     api.dropResponseOnce('signIn');
     await submitPassword(PASSWORD);
@@ -87,7 +87,7 @@ describe('with a password', () => {
 });
 
 describe('with a one-time code', () => {
-  it.each([OTP, '123 456'])(
+  test.each([OTP, '123 456'])(
     'signs in as soon as "%s" is entered',
     async (text) => {
       await openSignIn();
@@ -99,7 +99,7 @@ describe('with a one-time code', () => {
     },
   );
 
-  it('shows an error for a wrong code', async () => {
+  test('shows an error for a wrong code', async () => {
     await openSignIn();
     await requestOtp();
 
@@ -108,7 +108,7 @@ describe('with a one-time code', () => {
     expect(await screen.findByText(/wrong or has expired/)).toBeVisible();
   });
 
-  it('requests another code', async () => {
+  test('requests another code', async () => {
     const { api } = await openSignIn();
     await requestOtp();
 
@@ -117,7 +117,7 @@ describe('with a one-time code', () => {
     expect(api.getRequests('requestOtp')).toHaveLength(2);
   });
 
-  it('keeps the email when the user goes back', async () => {
+  test('keeps the email when the user goes back', async () => {
     await openSignIn();
     await requestOtp();
     await screen.findByLabelText('One-time code');
@@ -129,7 +129,7 @@ describe('with a one-time code', () => {
 });
 
 describe('password reset', () => {
-  it('sends the new password with the emailed code, and signs in', async () => {
+  test('sends the new password with the emailed code, and signs in', async () => {
     const { api } = await openSignIn();
     await pressButton('Forgot your password?');
     await fillField('New password', 'another long password');
