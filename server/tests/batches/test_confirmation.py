@@ -14,6 +14,7 @@ from tests.support.batches import (
     confirm_batch,
     fetch_preview,
     import_rows,
+    list_batch_statuses,
     list_batch_transactions,
 )
 from tests.support.concurrency import run_concurrently
@@ -38,10 +39,6 @@ def retry_preview(member, preview):
     confirm_batch(member.client, preview)
     finish_payment(list_batch_transactions(member.client, preview)[0], "failed")
     return fetch_preview(member.client, preview)
-
-
-def list_statuses(client, batch):
-    return [item["status"] for item in list_batch_transactions(client, batch)]
 
 
 def test_confirmation_pays_every_row(member, preview, sandbox):
@@ -112,7 +109,7 @@ def test_unverified_device_cannot_confirm(member, preview):
 
 
 def test_failed_row_does_not_stop_the_others(member, retry_preview):
-    assert list_statuses(member.client, retry_preview) == ["failed", "processing"]
+    assert list_batch_statuses(member.client, retry_preview) == ["failed", "processing"]
 
 
 def test_repeated_confirmation_does_not_retry_a_failed_row(
@@ -120,7 +117,7 @@ def test_repeated_confirmation_does_not_retry_a_failed_row(
 ):
     confirm_batch(member.client, preview)
 
-    assert list_statuses(member.client, preview) == ["failed", "processing"]
+    assert list_batch_statuses(member.client, preview) == ["failed", "processing"]
 
 
 def test_retry_from_two_devices_pays_the_row_once(member, retry_preview):
@@ -134,7 +131,10 @@ def test_retry_from_two_devices_pays_the_row_once(member, retry_preview):
         ]
     )
 
-    assert list_statuses(member.client, retry_preview) == ["submitted", "processing"]
+    assert list_batch_statuses(member.client, retry_preview) == [
+        "submitted",
+        "processing",
+    ]
     assert get_balance(member.user) == Decimal("849.30")
 
 

@@ -63,5 +63,9 @@ def list_batch_transactions(client, batch):
     ]
 
 
+def list_batch_statuses(client, batch):
+    return [item and item["status"] for item in list_batch_transactions(client, batch)]
+
+
 def get_row_errors(item):
     return {error["field"]: error["code"] for error in item["errors"]}
