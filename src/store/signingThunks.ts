@@ -1,13 +1,9 @@
-import {
-  isPartnerConversion,
-  type ReviewedTransaction,
-} from '../services/wallet/reviewedTransaction';
+import { hasErrorCode } from '../services/apiError';
+import type { ReviewedTransaction } from '../services/wallet/reviewedTransaction';
 import type { Refusal } from '../services/wallet/types';
 import { verifyPlan } from '../services/wallet/verifyPlan';
-import { WalletError } from '../services/wallet/WalletError';
 import { waitForMilliseconds } from '../utils/timers';
 import { api, type SigningPlan } from './api/generated';
-import { scheduleInvalidation } from './api/scheduledInvalidation';
 import type { AppThunk } from './createAppStore';
 
 const ORDER_POLL_INTERVAL_MS = 400;
@@ -23,29 +19,27 @@ export interface SigningOptions {
 
 export type SigningOutcome = { status: 'signed' } | Refusal;
 
-/** A conversion is a draft until the partner has accepted or rejected its order. */
-function waitForOrder(transactionId: string): AppThunk<Promise<void>> {
+/** A conversion has no plan until the partner has accepted its order. */
+function waitForSigningPlan(
+  transactionIds: string[],
+): AppThunk<Promise<SigningPlan>> {
   return async (dispatch) => {
     const deadline = Date.now() + ORDER_TIMEOUT_MS;
-    while (Date.now() < deadline) {
-      const { data, error } = await dispatch(
-        api.endpoints.getTransaction.initiate(
-          { transactionId },
-          { forceRefetch: true, subscribe: false },
-        ),
-      );
-      if (error) {
-        throw error;
-      }
-      if (data && data.status !== 'draft') {
-        return;
+    while (true) {
+      try {
+        return await dispatch(
+          api.endpoints.createSigningPlan.initiate(
+            { signingPlanRequest: { transactionIds } },
+            UNTRACKED,
+          ),
+        ).unwrap();
+      } catch (error) {
+        if (!hasErrorCode(error, 'order_pending') || Date.now() >= deadline) {
+          throw error;
+        }
       }
       await waitForMilliseconds(ORDER_POLL_INTERVAL_MS);
     }
-    throw new WalletError(
-      'wallet_order_pending',
-      `transactionId=${transactionId} is still a draft after ${ORDER_TIMEOUT_MS} ms`,
-    );
   };
 }
 
@@ -71,22 +65,18 @@ export function signPlan(
     }
     await onAuthenticated?.();
 
-    try {
-      for (const [
-        index,
-        signedTransactionRequest,
-      ] of result.transactions.entries()) {
-        const { transactionId } = steps[index];
-        await dispatch(
-          api.endpoints.submitSignedTransaction.initiate(
-            { transactionId, signedTransactionRequest },
-            UNTRACKED,
-          ),
-        ).unwrap();
-        onProgress?.(index + 1, steps.length);
-      }
-    } finally {
-      dispatch(scheduleInvalidation(['Transactions']));
+    for (const [
+      index,
+      signedTransactionRequest,
+    ] of result.transactions.entries()) {
+      const { transactionId } = steps[index];
+      await dispatch(
+        api.endpoints.submitSignedTransaction.initiate(
+          { transactionId, signedTransactionRequest },
+          UNTRACKED,
+        ),
+      ).unwrap();
+      onProgress?.(index + 1, steps.length);
     }
     return { status: 'signed' };
   };
@@ -99,16 +89,13 @@ export function signReviewedTransactions(
   options: SigningOptions,
 ): AppThunk<Promise<SigningOutcome>> {
   return async (dispatch) => {
-    for (const { id } of reviewedTransactions.filter(isPartnerConversion)) {
-      await dispatch(waitForOrder(id));
-    }
-    const transactionIds = reviewedTransactions.map(({ id }) => id);
     const plan = await dispatch(
-      api.endpoints.createSigningPlan.initiate(
-        { signingPlanRequest: { transactionIds } },
-        UNTRACKED,
-      ),
-    ).unwrap();
+      waitForSigningPlan(reviewedTransactions.map(({ id }) => id)),
+    );
+    // The transactions were signed, cancelled or rejected in the meantime.
+    if (plan.steps.length === 0 && !options.onAuthenticated) {
+      return { status: 'signed' };
+    }
 
     const outcome = await dispatch(
       signPlan(userId, plan, reviewedTransactions, options),

@@ -1,6 +1,7 @@
 import type { ConnectRequest, WalletKeyId } from '../services/wallet/types';
 import { WalletError } from '../services/wallet/WalletError';
 import { api, type WalletResponse } from './api/generated';
+import { walletKeysApi } from './api/walletKeys';
 import type { AppThunk } from './createAppStore';
 
 /** Shows the new wallet at once, and refetches everything that depends on it. */
@@ -9,7 +10,6 @@ function applyWalletChange(response: WalletResponse): AppThunk {
     dispatch(api.util.updateQueryData('getWallet', undefined, () => response));
     dispatch(
       api.util.invalidateTags([
-        'Wallet',
         'Accounts',
         'Overview',
         'Profile',
@@ -58,7 +58,7 @@ export function connectWallet(
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services: { walletSigner } }) => {
     const address = await walletSigner.connect(request);
-    dispatch(api.util.invalidateTags(['Wallet']));
+    dispatch(walletKeysApi.util.invalidateTags(['WalletKeys']));
     await dispatch(proveWallet({ userId: request.userId, address }));
   };
 }
@@ -80,6 +80,7 @@ export function removeWallet(
     await dispatch(api.endpoints.removeWallet.initiate()).unwrap();
     if (keyId) {
       await walletSigner.deleteKey(keyId);
+      dispatch(walletKeysApi.util.invalidateTags(['WalletKeys']));
     }
     dispatch(applyWalletChange({ wallet: null }));
   };

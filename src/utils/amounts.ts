@@ -43,6 +43,11 @@ export function fromMinorUnits(
   return `${sign}${digits.slice(0, -decimals)}.${digits.slice(-decimals)}`;
 }
 
+export function trimTrailingZeros(amount: string): string {
+  const { sign, integer, fraction } = splitAmount(amount);
+  return fraction === '' ? sign + integer : `${sign}${integer}.${fraction}`;
+}
+
 function alignAmounts(left: string, right: string) {
   const decimals = Math.max(
     splitAmount(left).fraction.length,

@@ -67,10 +67,41 @@ export const errors = {
     'This transfer differs from what you reviewed, so your wallet didn’t sign it. Cancel it and start again.',
   wallet_domain_mismatch:
     'Your wallet couldn’t confirm that this request is from Portolan, so it didn’t connect.',
-  wallet_order_pending:
+  order_pending:
     'Our partner hasn’t accepted this conversion yet. Try signing again in a moment.',
   batch_changed: 'This batch has changed. Check it again before you confirm.',
   max_debit_exceeded:
     'Prices moved: the total is now {{total}}, above the {{maxDebit}} that you confirmed. Check the new totals.',
   batch_row_paid: 'This has already been paid, so it can’t be changed.',
+  wallet_missing: 'Create or connect a wallet first.',
+  wallet_watch_only:
+    'This phone can’t sign for your wallet yet. Open Wallet to restore it.',
+  wallet_exists:
+    'You already have another wallet. Remove it before you add this one.',
+  wallet_busy:
+    'This wallet has transfers in progress. Remove it once they have finished.',
+  wallet_proof_invalid:
+    'We couldn’t confirm that this wallet is yours. Please try again.',
+  chain_unavailable:
+    'We can’t reach this blockchain network right now. Please try again shortly.',
+  simulation_failed:
+    'The network would reject this transaction. Check the recipient and the amount.',
+  signature_mismatch:
+    'This signature wasn’t accepted, and nothing was sent with it. Please sign again.',
+  tx_hash_used:
+    'This signature wasn’t accepted, and nothing was sent with it. Please sign again.',
+  nonce_conflict:
+    'Another transaction from this wallet went first. Please sign again.',
+  replacement_underpriced:
+    'Network fees changed. Close this and choose Speed up again.',
+  not_replaceable: 'This transaction no longer needs speeding up.',
+  funding_expired:
+    'The time to sign ran out, so nothing was sent. Start again for a new rate.',
+  risk_not_acknowledged: 'Accept this vault’s risks before your first deposit.',
+  vault_liquidity:
+    'This vault can’t pay out that much right now. Withdraw less, or try again later.',
+  vault_deposit_refused:
+    'This vault can’t take that deposit right now. Try a smaller amount, or try again later.',
+  insufficient_gas:
+    'You need {{missingAmount}} more on this network to cover the network fee.',
 };

@@ -4,8 +4,9 @@ import type { StoreDependencies } from '../dependencies';
 import { api } from './generated';
 
 /** Caches which keys this device holds. The keys themselves never enter the store. */
-export const { useHasWalletKeyQuery, useListStoredWalletsQuery } =
-  api.injectEndpoints({
+export const walletKeysApi = api
+  .enhanceEndpoints({ addTagTypes: ['WalletKeys'] })
+  .injectEndpoints({
     endpoints: (build) => ({
       hasWalletKey: build.query<boolean, WalletKeyId>({
         queryFn: async (keyId, { extra }) => ({
@@ -13,7 +14,7 @@ export const { useHasWalletKeyQuery, useListStoredWalletsQuery } =
             keyId,
           ),
         }),
-        providesTags: ['Wallet'],
+        providesTags: ['WalletKeys'],
       }),
       listStoredWallets: build.query<StoredWallet[], void>({
         queryFn: (_argument, { extra }) =>
@@ -21,7 +22,10 @@ export const { useHasWalletKeyQuery, useListStoredWalletsQuery } =
             (data) => ({ data }),
             (error: WalletError) => ({ error }),
           ),
-        providesTags: ['Wallet'],
+        providesTags: ['WalletKeys'],
       }),
     }),
   });
+
+export const { useHasWalletKeyQuery, useListStoredWalletsQuery } =
+  walletKeysApi;

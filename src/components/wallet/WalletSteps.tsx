@@ -1,0 +1,50 @@
+import {
+  type TransactionResponse,
+  type TransactionStatus,
+  useListTransactionStepsQuery,
+} from '../../store/api/generated';
+import { ReplacementActions } from './ReplacementActions';
+import { SignatureActions } from './SignatureActions';
+import { StepListCard } from './StepListCard';
+
+/** A step can be mined, or become replaceable, without a change of the transaction's status. */
+const POLL_INTERVAL_MS = 5000;
+const PENDING_STATUSES: TransactionStatus[] = [
+  'awaiting_signature',
+  'submitted',
+  'processing',
+];
+
+interface WalletStepsProps {
+  transaction: TransactionResponse;
+}
+
+function WalletStepsContent({ transaction }: WalletStepsProps) {
+  const { id: transactionId, status } = transaction;
+  const isPending = PENDING_STATUSES.includes(status);
+  const { currentData: steps } = useListTransactionStepsQuery(
+    { transactionId },
+    { pollingInterval: isPending ? POLL_INTERVAL_MS : 0 },
+  );
+
+  return (
+    <>
+      {steps && steps.items.length > 1 && (
+        <StepListCard steps={steps.items} assetId={transaction.currency} />
+      )}
+      {(status === 'draft' || status === 'awaiting_signature') && (
+        <SignatureActions transaction={transaction} />
+      )}
+      {isPending && steps?.canReplace && (
+        <ReplacementActions transaction={transaction} />
+      )}
+    </>
+  );
+}
+
+/** The steps of a wallet leg, with resuming, cancelling and replacing. Empty for other transactions. */
+export function WalletSteps({ transaction }: WalletStepsProps) {
+  return transaction.maxNetworkFee === null ? null : (
+    <WalletStepsContent transaction={transaction} />
+  );
+}

@@ -1,0 +1,39 @@
+import { AppText, Card, DetailRow } from '../../components/common';
+import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
+import { useTranslation } from '../../hooks/useTranslation';
+import type { VaultPositionResponse } from '../../store/api/generated';
+import { compareAmounts } from '../../utils/amounts';
+import { getYieldTone } from './getYieldTone';
+
+interface PositionCardProps {
+  position: VaultPositionResponse;
+}
+
+export function PositionCard({
+  position: { asset, currentValue, principal, earnings },
+}: PositionCardProps) {
+  const { t } = useTranslation();
+  const { formatExactBalance } = useBalanceFormatter();
+  const isLoss = compareAmounts(earnings, '0') < 0;
+
+  return (
+    <Card>
+      <AppText role="heading" variant="titleSmall">
+        {t('vaults.position.title')}
+      </AppText>
+      <DetailRow
+        label={t('vaults.position.currentValue')}
+        value={formatExactBalance(currentValue, asset)}
+      />
+      <DetailRow
+        label={t('vaults.position.principal')}
+        value={formatExactBalance(principal, asset)}
+      />
+      <DetailRow
+        label={t(isLoss ? 'vaults.position.loss' : 'vaults.position.earnings')}
+        value={formatExactBalance(earnings, asset)}
+        tone={getYieldTone(earnings)}
+      />
+    </Card>
+  );
+}
