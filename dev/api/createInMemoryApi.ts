@@ -1,7 +1,10 @@
 import { InMemoryServer } from './InMemoryServer';
 import { addAuthRoutes } from './routes/auth';
+import { addBatchRoutes } from './routes/batches';
 import { addOverviewRoutes } from './routes/overview';
+import { addPaymentRoutes } from './routes/payments';
 import { addProfileRoutes } from './routes/profile';
+import { addSupplierRoutes } from './routes/suppliers';
 import { addTransactionRoutes } from './routes/transactions';
 import { addVaultRoutes } from './routes/vaults';
 import { addWalletRoutes } from './routes/wallet';
@@ -23,6 +26,9 @@ export function createInMemoryApi() {
     vaults: addVaultRoutes(server),
     overview,
     transactions,
+    suppliers: addSupplierRoutes(server),
+    payments: addPaymentRoutes(server, transactions),
+    batches: addBatchRoutes(server),
   });
 }
 
