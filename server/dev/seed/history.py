@@ -81,6 +81,8 @@ class SampleHistory:
                 pay_supplier(
                     data.LIGHTING, self.generate_amount(3200, 5600), f"PI-{number}"
                 )
+            case 14:
+                self.business.convert_currency("3000.00", "USD", "EUR")
             case 16:
                 pay_supplier(
                     data.LINEN, self.generate_amount(1200, 2900), f"BL-{number}"
@@ -96,6 +98,8 @@ class SampleHistory:
     def add_exceptional_payments(self, days_ago: int) -> None:
         business = self.business
         match days_ago:
+            case 100 | 25:
+                self.individual.convert_currency("1500.00", "USD", "EUR")
             case 40:
                 business.receive_deposit(
                     "640.00", "USD", "Harper Interiors LLC", "Order 2291"

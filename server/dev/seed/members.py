@@ -23,6 +23,7 @@ from portolan.kyc.schemas import IdentityDetails
 from portolan.kyc.service import review_verification, submit_verification
 from portolan.users.models import KycStatus, User, UserType
 from portolan.users.service import get_user_by_email
+from portolan.wallets.service import find_wallet
 
 BANK_RAILS = {"EUR": "SEPA", "USD": "SWIFT"}
 SWIFT_CORRIDORS = ["CN", "GB", "HK", "IN", "TR", "US", "VN"]
@@ -122,4 +123,13 @@ def fund_member(user: User, sandbox_url: str) -> list[str]:
             client.post("/deposits", json=deposit).raise_for_status()
             sync_account_entries(account.partner_ref)
             db.session.commit()
+        if wallet := find_wallet(user.id):
+            amounts |= WALLET_AMOUNTS
+            for asset_id, amount in WALLET_AMOUNTS.items():
+                transfer = {
+                    "address": wallet.address,
+                    "asset": asset_id,
+                    "amount": amount,
+                }
+                client.post("/faucet", json=transfer).raise_for_status()
     return [f"{amount} {asset_id}" for asset_id, amount in amounts.items()]

@@ -32,6 +32,12 @@ PENDING_IDENTITY = IdentityDetails(
     registration_number="81234567",
 )
 
+VAULT_RISK_TEXT = (
+    "This vault lends {symbol} to borrowers who pledge crypto as collateral. "
+    "If that collateral falls quickly, the vault can lose money, "
+    "and withdrawals can be delayed while most of it is lent out."
+)
+
 EUR_MARKETPLACE = "Marktplaza Payments BV"
 EUR_SHOP = "Kassa Checkout Ltd"
 USD_MARKETPLACE = "Craftlane Inc"

@@ -6,18 +6,45 @@ from sqlalchemy import select
 from dev.sandbox.service import Sandbox
 from portolan.core.clock import get_now
 from portolan.core.database import db
+from portolan.indexer.service import index_network
 from portolan.outbox.models import OutboxMessage
+from portolan.outbox.service import enqueue_message
 from portolan.outbox.tasks import list_due_message_ids, process_due_messages
 from portolan.rates.tasks import refresh_coin_prices, refresh_reference_rates
+from portolan.vaults.sampling import sample_vault
+from portolan.vaults.service import list_enabled_vaults
+
+
+def set_chain_clocks(sandbox: Sandbox) -> None:
+    for chain in sandbox.chains.values():
+        chain.set_time(get_now())
+        chain.mine_blocks()
+
+
+def refresh_prices() -> None:
+    refresh_reference_rates.run()
+    refresh_coin_prices.run()
+
+
+def index_chains(sandbox: Sandbox) -> None:
+    """Broadcast what is signed, finalize it, and post it to the ledger."""
+    process_pending_work(sandbox)
+    for chain in sandbox.chains.values():
+        chain.finalize_blocks()
+        enqueue_message(index_network, chain.network)
+    process_pending_work(sandbox)
 
 
 def refresh_market_data(sandbox: Sandbox) -> None:
-    """Move the chains to the current time, and store the current prices."""
+    """Bring the chains, prices and APYs up to date, which beat would do only in a minute."""
+    set_chain_clocks(sandbox)
     for chain in sandbox.chains.values():
-        chain.set_time(get_now())
+        # A resumed node has no state for the blocks before its last one.
         chain.finalize_blocks()
-    refresh_reference_rates.run()
-    refresh_coin_prices.run()
+    refresh_prices()
+    for vault in list_enabled_vaults():
+        sample_vault(vault.id)
+    db.session.commit()
 
 
 def process_pending_work(sandbox: Sandbox) -> None:

@@ -37,8 +37,10 @@ def enqueue_message(
     handler: Callable[Params, None], *args: Params.args, **kwargs: Params.kwargs
 ) -> None:
     """Run handler in a worker after the commit, and retry until it succeeds."""
+    # The callback cannot read message.id, which lock_user may have expired by then.
+    message_id = uuid4()
     message = OutboxMessage(
-        id=uuid4(),
+        id=message_id,
         handler_name=handler.__name__,
         arguments=to_jsonable_python(
             signature(handler).bind(*args, **kwargs).arguments
@@ -48,7 +50,7 @@ def enqueue_message(
     celery_app = current_app.extensions["celery"]
     call_after_commit(
         lambda: celery_app.send_task(
-            PROCESS_TASK_NAME, [str(message.id)], retry=False, ignore_result=True
+            PROCESS_TASK_NAME, [str(message_id)], retry=False, ignore_result=True
         )
     )
 

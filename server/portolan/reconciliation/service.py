@@ -3,7 +3,7 @@
 from sqlalchemy import select
 
 from portolan.core.database import db
-from portolan.reconciliation import ledger, partner
+from portolan.reconciliation import chains, ledger, partner
 from portolan.reconciliation.models import ReconciliationRun
 from portolan.reconciliation.schemas import (
     Discrepancy,
@@ -19,6 +19,7 @@ def run_reconciliation() -> ReconciliationReport:
         *ledger.check_stored_balances(),
         *ledger.check_daily_totals(),
         *partner.check_partner_balances(),
+        *chains.check_chain_balances(),
     ]
     report = ReconciliationReport(
         discrepancies=[item for item in findings if isinstance(item, Discrepancy)],
