@@ -21,6 +21,14 @@ export async function fillField(label: string | RegExp, text: string) {
   await act(async () => void fireEvent.changeText(field, text));
 }
 
+/** Starts on Welcome. */
+export async function signIn(email: string, password: string) {
+  await pressButton('Sign in');
+  await fillField('Email', email);
+  await fillField('Password', password);
+  await pressButton('Sign in');
+}
+
 /** Answers the open date picker. */
 export async function selectDate(isoDate: string) {
   const picker = await screen.findByTestId('date-picker');

@@ -7,9 +7,9 @@ import { PASSWORD } from '../../../dev/api/routes/auth';
 import { createProfile } from '../../../dev/api/routes/profile';
 import {
   changeAppState,
-  fillField,
   openTab,
   pressButton,
+  signIn,
 } from '../../../test/support/interactions';
 import {
   launchApp,
@@ -136,10 +136,7 @@ describe('sign-out', () => {
       api.isReachable = false;
       return api.profile.user;
     });
-    await pressButton('Sign in');
-    await fillField('Email', 'noor@example.com');
-    await fillField('Password', PASSWORD);
-    await pressButton('Sign in');
+    await signIn('noor@example.com', PASSWORD);
     await openTab('Activity');
     act(() => services.network.setConnected(false));
 

@@ -60,7 +60,7 @@ export function grantCapability(
   return runOps('capability', 'set', ...optionArguments, ...corridorArguments);
 }
 
-async function findAccount({ http }, currency: string) {
+export async function findAccount({ http }, currency: string) {
   const { data } = await http.get('/accounts');
   return data.items.find((account) => account.currency === currency);
 }

@@ -47,6 +47,8 @@ export async function renderAcceptanceApp(member?, serviceOverrides = {}) {
   if (member) {
     await saveTokens(services.secureStorage, member);
   }
+  // Responses and socket events arrive at any time, so no act() call can enclose their updates.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await launchApp(services);
   return { services };
 }
