@@ -18,6 +18,7 @@ from portolan.transactions.postings import post_debit, post_network_fee
 from portolan.transactions.service import add_incoming_transaction, add_transaction
 from portolan.users.models import User
 from portolan.vaults.positions import update_position
+from portolan.vaults.settlement import add_external_vault_transaction
 from portolan.wallets.calls import build_step_call
 from portolan.wallets.models import Step, StepStatus, Wallet
 from portolan.wallets.service import get_or_open_account
@@ -40,11 +41,14 @@ def record_outgoing(
             if step:
                 fail_step(user, step, "replaced")
 
-    sends = [
-        add_external_send(user, wallet, item)
-        for item in transfers
-        if item.sender == wallet.address
-    ]
+    if vault_transaction := add_external_vault_transaction(user, wallet, transfers):
+        sends, transfers = [vault_transaction], []
+    else:
+        sends = [
+            add_external_send(user, wallet, item)
+            for item in transfers
+            if item.sender == wallet.address
+        ]
     if external_execution:
         post_external_fee(user, network, external_execution, sends)
     return [item for item in transfers if item.sender != wallet.address]

@@ -244,7 +244,10 @@ class ChainClient:
             raise self.create_unavailable_error(type(error).__name__) from error
         if not response.is_success:
             raise self.create_unavailable_error(f"status={response.status_code}")
-        responses = response.json()
+        try:
+            responses = response.json()
+        except ValueError as error:
+            raise self.create_unavailable_error("the body is not JSON") from error
         if not isinstance(responses, list) or len(responses) != len(requests):
             raise self.create_unavailable_error(
                 f"batch_size={len(requests)} was refused"

@@ -23,10 +23,13 @@ from portolan.quotes.errors import (
 from portolan.quotes.models import Quote
 from portolan.quotes.schemas import QuoteRequest
 from portolan.transactions.models import TransactionKind
-from portolan.transactions.schemas import Counterparty
 from portolan.vaults.models import Vault
 from portolan.vaults.positions import find_vault_by_share
-from portolan.vaults.service import can_deposit, list_acknowledged_vault_ids
+from portolan.vaults.service import (
+    build_counterparty,
+    can_deposit,
+    list_acknowledged_vault_ids,
+)
 from portolan.wallets.calls import build_call
 from portolan.wallets.fees import EstimatedCall, apply_network_fee, apply_planned_steps
 from portolan.wallets.models import StepAction, Wallet
@@ -61,9 +64,7 @@ def complete_vault_quote(
     vault = get_requested_vault(request)
     wallet = apply_wallet(context, quote)
     quote.vault_id = vault.id
-    quote.counterparty = Counterparty(
-        name=vault.share_asset.name, address=vault.contract, network=vault.network
-    ).to_snapshot()
+    quote.counterparty = build_counterparty(vault)
     quote.arrival_estimate = quote.created_at + INCLUSION_TIME
     try:
         if is_deposit:

@@ -13,6 +13,7 @@ from portolan.core.database import db
 from portolan.core.errors import NotFoundError
 from portolan.core.money import RATE_CONTEXT
 from portolan.rates.service import load_price_table
+from portolan.transactions.schemas import Counterparty
 from portolan.users.models import User
 from portolan.vaults.models import RiskAcknowledgement, Vault
 from portolan.vaults.positions import list_positions
@@ -34,6 +35,12 @@ def list_enabled_vaults() -> list[Vault]:
         select(Vault).where(Vault.network.in_(get_enabled_networks()))
     )
     return sorted(vaults, key=lambda vault: (vault.network, vault.share_asset.name))
+
+
+def build_counterparty(vault: Vault) -> dict[str, str]:
+    return Counterparty(
+        name=vault.share_asset.name, address=vault.contract, network=vault.network
+    ).to_snapshot()
 
 
 def list_vaults(user: User) -> VaultList:

@@ -9,26 +9,61 @@ from portolan.core.money import ZERO, round_rate
 from portolan.outbox.service import enqueue_message, register_handler
 from portolan.quotes.models import Quote
 from portolan.transactions.models import (
+    Channel,
     Direction,
     Transaction,
     TransactionKind,
     TransactionStatus,
 )
 from portolan.transactions.postings import post_credit, post_debit
-from portolan.transactions.service import set_status
+from portolan.transactions.service import add_transaction, set_status
 from portolan.users.models import User
-from portolan.vaults.positions import update_position
+from portolan.vaults.positions import find_vault_by_share, update_position
 from portolan.vaults.sampling import sample_vault
+from portolan.vaults.service import build_counterparty
+from portolan.wallets.models import Wallet
 from portolan.wallets.service import get_or_open_account
 from portolan.wallets.steps import start_wallet_transaction
-from portolan.wallets.transfers import Transfer
+from portolan.wallets.transfers import Transfer, build_transfer_transaction
 
 
 def start_vault_transaction(user: User, quote: Quote, transaction: Transaction) -> None:
     # The share account opens with the first deposit, so a quote cannot name it.
-    transaction.destination_account_id = get_or_open_account(user.id, quote.to_asset).id
-    transaction.direction = Direction.INTERNAL
+    set_destination_account(user, transaction)
     start_wallet_transaction(user, quote, transaction)
+
+
+def add_external_vault_transaction(
+    user: User, wallet: Wallet, transfers: Sequence[Transfer]
+) -> Transaction | None:
+    """Post transfers as one transaction if they are a deposit or withdrawal from another app."""
+    debits = [item for item in transfers if item.sender == wallet.address]
+    credits = [item for item in transfers if item.recipient == wallet.address]
+    if len(debits) != 1 or len(credits) != 1:
+        return None
+    [debit], [credit] = debits, credits
+    vault = find_vault_by_share(credit.asset_id) or find_vault_by_share(debit.asset_id)
+    if vault is None or vault.asset_id not in (debit.asset_id, credit.asset_id):
+        return None
+    transaction = build_transfer_transaction(wallet, debit)
+    is_deposit = debit.asset_id == vault.asset_id
+    transaction.kind = (
+        TransactionKind.VAULT_DEPOSIT if is_deposit else TransactionKind.VAULT_WITHDRAW
+    )
+    transaction.channel = Channel.VAULT
+    transaction.vault_id = vault.id
+    transaction.counterparty = build_counterparty(vault)
+    transaction.amount_out, transaction.currency_out = credit.amount, credit.asset_id
+    set_destination_account(user, transaction)
+    add_transaction(user, transaction, TransactionStatus.PROCESSING)
+    complete_vault_transaction(user, transaction, [debit, credit])
+    return transaction
+
+
+def set_destination_account(user: User, transaction: Transaction) -> None:
+    account = get_or_open_account(user.id, transaction.currency_out)
+    transaction.destination_account_id = account.id
+    transaction.direction = Direction.INTERNAL
 
 
 def find_vault_transfers(
