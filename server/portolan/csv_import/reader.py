@@ -5,6 +5,7 @@ import io
 import re
 from collections.abc import Collection, Iterator
 from dataclasses import dataclass, field
+from decimal import Decimal
 from itertools import islice
 
 from portolan.core.errors import FieldError
@@ -34,6 +35,9 @@ MAX_ROW_COUNT = 1000
 IDENTIFIER_COLUMNS = ("reference", "iban", "account_number", "address")
 # The two notations that make a spreadsheet keep a cell as text: ="0123" and '0123.
 TEXT_MARKER_PATTERN = re.compile(r"""^="(.*)"$|^'(?=[0-9=+@-])""")
+TOTAL_LABEL_PATTERN = re.compile(
+    r"((grand )?totals?|sum|summe|gesamt):?", re.IGNORECASE
+)
 
 
 @dataclass
@@ -62,7 +66,7 @@ def read_csv_rows(content: bytes, required_columns: Collection[str]) -> list[Csv
         )
     rows = [build_row(header, row_number, cells) for row_number, cells in records]
     normalize_amounts([row for row in rows if row.values["amount"]])
-    return rows
+    return rows[:-1] if has_total_row(rows) else rows
 
 
 def decode_content(content: bytes) -> str:
@@ -154,3 +158,15 @@ def normalize_amounts(rows: list[CsvRow]) -> None:
         except FieldError as error:
             row.values["amount"] = ""
             row.errors |= error.fields
+
+
+def has_total_row(rows: list[CsvRow]) -> bool:
+    """Return whether the last row holds only the sum of the other rows' amounts."""
+    *amounts, last_amount = [Decimal(row.values["amount"] or 0) for row in rows]
+    last_values = rows[-1].values
+    filled_columns = {column for column, value in last_values.items() if value}
+    return (
+        filled_columns <= {"name", "currency", "amount"}
+        and TOTAL_LABEL_PATTERN.fullmatch(last_values["name"]) is not None
+        and last_amount == sum(amounts) > 0
+    )

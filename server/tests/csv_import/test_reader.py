@@ -60,6 +60,16 @@ def test_repeated_header_is_skipped():
 
 
 @pytest.mark.parametrize(
+    ("last_line", "expected_row_count"),
+    [("Total,3.50", 2), ("Sum:,3.5", 2), ("Total,9.00", 3), ("West,3.50", 3)],
+)
+def test_last_row_is_skipped_only_if_it_is_a_total(last_line, expected_row_count):
+    rows = read_text(f"name,amount\nAcme,1\nNord,2.50\n{last_line}")
+
+    assert len(rows) == expected_row_count
+
+
+@pytest.mark.parametrize(
     ("cell", "expected_code"),
     [
         ("de", "DE"),
