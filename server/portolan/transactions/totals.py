@@ -1,5 +1,6 @@
 """Maintains daily_totals, so that the Activity summary does not read every posting."""
 
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
@@ -23,6 +24,20 @@ from portolan.transactions.models import DailyTotal, Direction, Transaction
 SUM_NAMES = ("money_in", "money_out", "conversion_cost")
 
 
+def build_conversion_cost_column() -> ColumnElement[Decimal]:
+    """Return a ledger entry's conversion cost, which a reversal or refund negates."""
+    refunded = aliased(Transaction)
+    refunded_cost = select(refunded.conversion_cost).where(
+        refunded.id == Transaction.related_transaction_id
+    )
+    return case(
+        (LedgerEntry.type == EntryType.DEBIT, Transaction.conversion_cost),
+        (LedgerEntry.type == EntryType.REVERSAL, -Transaction.conversion_cost),
+        (LedgerEntry.type == EntryType.REFUND, -refunded_cost.scalar_subquery()),
+        else_=0,
+    )
+
+
 def select_entry_totals(sign: ColumnElement[int] | int = 1) -> Select[*tuple[Any, ...]]:
     """Select the columns of daily_totals from the ledger."""
     is_external = Transaction.direction != Direction.INTERNAL
@@ -31,16 +46,6 @@ def select_entry_totals(sign: ColumnElement[int] | int = 1) -> Select[*tuple[Any
         is_external
         & (LedgerEntry.type != EntryType.CREDIT)
         & (LedgerEntry.type != EntryType.REFUND)
-    )
-    refunded = aliased(Transaction)
-    refunded_cost = select(refunded.conversion_cost).where(
-        refunded.id == Transaction.related_transaction_id
-    )
-    conversion_cost = case(
-        (LedgerEntry.type == EntryType.DEBIT, Transaction.conversion_cost),
-        (LedgerEntry.type == EntryType.REVERSAL, -Transaction.conversion_cost),
-        (LedgerEntry.type == EntryType.REFUND, -refunded_cost.scalar_subquery()),
-        else_=0,
     )
     key_columns = (
         Transaction.user_id,
@@ -60,7 +65,7 @@ def select_entry_totals(sign: ColumnElement[int] | int = 1) -> Select[*tuple[Any
             (func.sum(case((is_outflow, -LedgerEntry.amount), else_=0)) * sign).label(
                 "money_out"
             ),
-            (func.sum(conversion_cost) * sign).label("conversion_cost"),
+            (func.sum(build_conversion_cost_column()) * sign).label("conversion_cost"),
         )
         .join_from(Transaction, LedgerEntry)
         .where(LedgerEntry.account_id.is_not(None))

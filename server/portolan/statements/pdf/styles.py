@@ -1,0 +1,25 @@
+"""The app's light theme, for paper. Sizes are in points."""
+
+from reportlab.lib.colors import HexColor
+
+from portolan.statements.pdf.text import BOLD_FONT, REGULAR_FONT, TextStyle
+
+TEXT_COLOR = HexColor("#000000")
+SECONDARY_COLOR = HexColor("#666666")
+PRIMARY_COLOR = HexColor("#0C61E7")
+PRIMARY_TINT_COLOR = HexColor("#EDF3FD")
+SUCCESS_COLOR = HexColor("#357937")
+OUTLINE_COLOR = HexColor("#E0E0E0")
+GRADIENT_COLORS = (HexColor("#5A9FFF"), HexColor("#4287F5"))
+
+WORDMARK = TextStyle(BOLD_FONT, 16, TEXT_COLOR)
+TITLE = TextStyle(BOLD_FONT, 13, PRIMARY_COLOR)
+HEADING = TextStyle(BOLD_FONT, 11, TEXT_COLOR)
+FIGURE = TextStyle(BOLD_FONT, 12, TEXT_COLOR)
+BODY = TextStyle(REGULAR_FONT, 9.5, TEXT_COLOR)
+LABEL = TextStyle(REGULAR_FONT, 9.5, SECONDARY_COLOR)
+CAPTION = TextStyle(REGULAR_FONT, 7.5, SECONDARY_COLOR)
+COLUMN_TITLE = TextStyle(BOLD_FONT, 8, SECONDARY_COLOR)
+CELL = TextStyle(REGULAR_FONT, 8, TEXT_COLOR)
+SECONDARY_CELL = TextStyle(REGULAR_FONT, 8, SECONDARY_COLOR)
+CREDIT_CELL = TextStyle(REGULAR_FONT, 8, SUCCESS_COLOR)
