@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon } from '../components/common';
@@ -75,27 +76,44 @@ export function FloatingTabBar({
     );
   });
 
+  const bottomOffset = Math.max(insets.bottom + spacing.xs, spacing.lg);
+
   return (
-    <View
-      role="tablist"
-      style={[
-        styles.container,
-        {
-          bottom: Math.max(insets.bottom + spacing.xs, spacing.lg),
-          backgroundColor: colors.surface,
-          borderColor: colors.outline,
-          boxShadow: shadows.floating,
-        },
-      ]}
-    >
-      <View style={styles.side}>{tabs.slice(0, LEADING_TAB_COUNT)}</View>
-      <QuickActionsButton />
-      <View style={styles.side}>{tabs.slice(LEADING_TAB_COUNT)}</View>
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.scrim, { height: bottomOffset + sizes.tabBar }]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.container,
+          {
+            bottom: bottomOffset,
+            backgroundColor: colors.surface,
+            borderColor: colors.outline,
+            boxShadow: shadows.floating,
+          },
+        ]}
+      >
+        <View style={styles.side}>{tabs.slice(0, LEADING_TAB_COUNT)}</View>
+        <QuickActionsButton />
+        <View style={styles.side}>{tabs.slice(LEADING_TAB_COUNT)}</View>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  // Fades out the content that scrolls beside and below the bar.
+  scrim: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: 'none',
+  },
   container: {
     position: 'absolute',
     left: spacing.lg,

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { radii, sizes, type Tone } from '../../styles/theme';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { radii, sizes, spacing, type Tone } from '../../styles/theme';
 import { AmountText } from './AmountText';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -36,9 +37,10 @@ export function BalanceCard({
   onPress,
 }: BalanceCardProps) {
   const { colors, shadows } = useAppTheme();
+  const isCompactLayout = useIsCompactLayout();
 
   const card = (
-    <Card variant="raised">
+    <Card variant="raised" style={isCompactLayout && styles.compactCard}>
       <RowContent
         title={title}
         titleVariant="titleMedium"
@@ -49,6 +51,7 @@ export function BalanceCard({
             aria-hidden
             style={[
               styles.disc,
+              isCompactLayout && styles.compactDisc,
               {
                 backgroundColor: colors.background,
                 borderColor: colors.surface,
@@ -72,7 +75,7 @@ export function BalanceCard({
         trailing={
           <>
             <AmountText
-              variant="titleLarge"
+              variant={isCompactLayout ? 'titleMedium' : 'titleLarge'}
               tone={valueTone}
               align="right"
               style={styles.value}
@@ -107,5 +110,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radii.pill,
   },
+  compactCard: { paddingHorizontal: spacing.md },
+  compactDisc: { width: 36, height: 36 },
   value: { maxWidth: '100%' },
 });

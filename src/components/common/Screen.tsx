@@ -57,6 +57,11 @@ export function Screen({
         },
       ]}
     >
+      {panel && isScrollable ? (
+        <View
+          style={[styles.panelBackdrop, { backgroundColor: colors.surface }]}
+        />
+      ) : null}
       <View
         style={{
           height: insets.top,
@@ -71,7 +76,10 @@ export function Screen({
           refreshControl={refreshControl}
           contentContainerStyle={[
             styles.scrollContent,
-            { paddingBottom: footer ? spacing.md : bottomInset },
+            {
+              backgroundColor: colors.background,
+              paddingBottom: footer ? spacing.md : bottomInset,
+            },
           ]}
         >
           {panel}
@@ -94,6 +102,14 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // Continues the panel's color while iOS overscrolls at the top.
+  panelBackdrop: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: '50%',
+  },
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,

@@ -1,3 +1,4 @@
+export * from './ActionButton';
 export * from './AmountText';
 export * from './AppText';
 export * from './AreaChart';

@@ -22,17 +22,22 @@ export function TransactionAmount({
     transaction,
     accountId,
   );
-  const options = { hasPlusSign: isCredit };
-  const textProps = isVoided(transaction)
-    ? ({ tone: 'textSecondary', style: styles.voided } as const)
-    : ({ tone: isCredit ? 'success' : 'text' } as const);
+  const isStruckThrough = isVoided(transaction);
+  const options = { hasPlusSign: isCredit && !isStruckThrough };
+  const postedTone = isCredit ? 'success' : 'text';
+  const tone = isStruckThrough ? 'textSecondary' : postedTone;
 
   return isHeadline ? (
-    <HeadlineAmount align="center" {...textProps}>
+    <HeadlineAmount align="center" tone={tone}>
       {formatAmount(amount, assetId, options)}
     </HeadlineAmount>
   ) : (
-    <AppText variant="titleMedium" align="right" {...textProps}>
+    <AppText
+      variant="titleMedium"
+      align="right"
+      tone={tone}
+      style={isStruckThrough && styles.voided}
+    >
       {formatCompactAmount(amount, assetId, options)}
     </AppText>
   );

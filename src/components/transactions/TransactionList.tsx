@@ -1,17 +1,11 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTranslation } from '../../hooks/useTranslation';
-import {
-  useListTransactionPagesInfiniteQuery,
-  type TransactionFilters,
-} from '../../store/api/transactionPages';
+import type { TransactionFilters } from '../../store/api/transactionPages';
 import { spacing } from '../../styles/theme';
-import {
-  insertDateHeadings,
-  type TransactionListEntry,
-} from '../../utils/transactions';
+import type { TransactionListEntry } from '../../utils/transactions';
 import {
   Notice,
   OfflineNotice,
@@ -21,6 +15,7 @@ import {
 } from '../common';
 import { DateHeading } from './DateHeading';
 import { TransactionRow } from './TransactionRow';
+import { useTransactionEntries } from './useTransactionEntries';
 
 export interface TransactionListProps {
   filters: TransactionFilters;
@@ -47,15 +42,9 @@ export function TransactionList({
   onRefresh,
 }: TransactionListProps) {
   const { t } = useTranslation();
-  const query = useListTransactionPagesInfiniteQuery(filters);
-  const pages = query.currentData?.pages;
+  const { query, entries, hasNextPage, requestNextPage } =
+    useTransactionEntries(filters);
   const accountId = filters.accountId ?? undefined;
-  const hasNextPage = pages !== undefined && query.hasNextPage;
-
-  const entries = useMemo(
-    () => insertDateHeadings(pages?.flatMap((page) => page.items) ?? []),
-    [pages],
-  );
 
   const renderEntry = useCallback(
     ({ item }: ListRenderItemInfo<TransactionListEntry>) =>
@@ -67,16 +56,10 @@ export function TransactionList({
     [accountId],
   );
 
-  function loadNextPage() {
-    if (hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
-
   const nextPageStatus = query.isError ? (
     <Notice
       message={t('transactions.nextPageFailed')}
-      action={{ label: t('common.retry'), onPress: loadNextPage }}
+      action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
     />
   ) : (
     <Skeleton rowCount={1} />
@@ -88,9 +71,14 @@ export function TransactionList({
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
-      onEndReached={loadNextPage}
+      onEndReached={requestNextPage}
       onEndReachedThreshold={1.5}
-      onRefresh={() => Promise.all([query.refetch(), onRefresh?.()])}
+      onRefresh={() =>
+        Promise.all([
+          query.refetch({ refetchCachedPages: false }),
+          onRefresh?.(),
+        ])
+      }
       ListHeaderComponent={
         <View style={styles.header}>
           <OfflineNotice fetchedAt={query.fulfilledTimeStamp} />

@@ -24,9 +24,9 @@ export const transactions = {
     submitted: 'Submitted',
     processing: 'On its way',
     completed: 'Arrived',
-    failed: 'Stopped',
+    failed: 'Couldn’t be completed',
     returned: 'Sent back',
-    cancelled: 'Called off',
+    cancelled: 'Cancelled before sending',
     upcoming: 'Arrives',
     estimate: 'Expected by {{time}}',
     announcement: 'Status: {{status}}',
@@ -63,6 +63,12 @@ export const transactions = {
     rail_not_enabled: 'Your account isn’t enabled for this type of transfer.',
     reference_invalid:
       'The bank didn’t accept the reference. Try again with a simpler one.',
+    price_expired:
+      'The rate expired before our partner could accept it. Start again to get a new quote.',
+    replaced: 'Another transaction from your wallet took its place.',
+    reverted: 'The network rejected it. Only the network fee was spent.',
+    transfer_missing:
+      'The network processed it, but no tokens moved. Only the network fee was spent.',
     sender_not_permitted:
       'This account receives SWIFT transfers only from your own accounts and approved senders. Ask the team that invited you to approve this sender.',
   },

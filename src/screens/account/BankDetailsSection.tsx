@@ -42,7 +42,7 @@ export function BankDetailsSection({ account }: BankDetailsSectionProps) {
         {account.status === 'active' && (
           <Button
             variant="secondary"
-            icon="document-attach-outline"
+            icon="download-outline"
             label={t('account.bankDetails.confirmation')}
             isLoading={isDownloading}
             onPress={() =>

@@ -21,7 +21,7 @@ export function PaymentProofButton({ transaction }: PaymentProofButtonProps) {
   return (
     <Button
       variant="secondary"
-      icon="document-attach-outline"
+      icon="download-outline"
       label={t('transactions.detail.proof')}
       isLoading={isDownloading}
       onPress={() =>

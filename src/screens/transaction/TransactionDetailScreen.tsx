@@ -11,6 +11,7 @@ import { WalletSteps } from '../../components/wallet/WalletSteps';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetTransactionQuery } from '../../store/api/generated';
+import { isPending } from '../../utils/transactions';
 import { AmountsCard } from './AmountsCard';
 import { CounterpartyCard } from './CounterpartyCard';
 import { IdentifiersCard } from './IdentifiersCard';
@@ -44,13 +45,16 @@ export function TransactionDetailScreen({
             <RelatedTransactionLink transaction={transaction} />
             <WalletSteps transaction={transaction} />
             <TransactionTimeline transaction={transaction} />
+            {/* Repeating a pending payment would usually pay an invoice twice. */}
+            {!isPending(transaction) && (
+              <DuplicatePaymentButton transaction={transaction} />
+            )}
+            <PaymentProofButton transaction={transaction} />
             <SectionTitle title={t('transactions.detail.amounts')} />
             <AmountsCard transaction={transaction} />
             <SectionTitle title={t('transactions.detail.details')} />
             <CounterpartyCard transaction={transaction} />
             <IdentifiersCard transaction={transaction} />
-            <PaymentProofButton transaction={transaction} />
-            <DuplicatePaymentButton transaction={transaction} />
           </>
         )}
       </QueryContent>

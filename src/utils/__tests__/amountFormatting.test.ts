@@ -1,4 +1,8 @@
-import { formatAmount, formatPercent } from '../amountFormatting';
+import {
+  formatAmount,
+  formatCompactAmount,
+  formatPercent,
+} from '../amountFormatting';
 import { ENGLISH, FRENCH, GERMAN } from './regionalFormats';
 
 describe('formatAmount', () => {
@@ -39,5 +43,19 @@ describe('formatAmount', () => {
 describe('formatPercent', () => {
   it('formats a ratio with the regional separator', () => {
     expect(formatPercent('0.049999', GERMAN)).toBe('5,00%');
+  });
+});
+
+describe('formatCompactAmount', () => {
+  it.each([
+    ['1857.609999', 'USDC:base', '1,857.60'],
+    ['1.234599999999999999', 'ETH:base', '1.2345'],
+    ['0.000000012345678901', 'ETH:base', '0.000000012345'],
+    ['0.000000000000000000', 'ETH:base', '0.00'],
+    ['1200.125', 'KWD', '1,200.125'],
+  ])('formats %s %s as %s', (amount, assetId, expected) => {
+    expect(
+      formatCompactAmount(amount, assetId, ENGLISH, { hasSymbol: false }),
+    ).toBe(expected);
   });
 });
