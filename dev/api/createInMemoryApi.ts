@@ -4,6 +4,7 @@ import { addBatchRoutes } from './routes/batches';
 import { addOverviewRoutes } from './routes/overview';
 import { addPaymentRoutes } from './routes/payments';
 import { addProfileRoutes } from './routes/profile';
+import { addStatementRoutes } from './routes/statements';
 import { addSupplierRoutes } from './routes/suppliers';
 import { addTransactionRoutes } from './routes/transactions';
 import { addVaultRoutes } from './routes/vaults';
@@ -28,6 +29,7 @@ export function createInMemoryApi() {
     transactions,
     suppliers: addSupplierRoutes(server),
     payments: addPaymentRoutes(server, transactions),
+    statements: addStatementRoutes(server),
     batches: addBatchRoutes(server),
   });
 }

@@ -25,6 +25,7 @@ import { LegalScreen } from '../screens/settings/LegalScreen';
 import { PasswordChangeScreen } from '../screens/settings/PasswordChangeScreen';
 import { ProfileScreen } from '../screens/settings/ProfileScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { StatementsScreen } from '../screens/statements/StatementsScreen';
 import { SupplierFormScreen } from '../screens/suppliers/SupplierFormScreen';
 import { SupplierImportScreen } from '../screens/suppliers/SupplierImportScreen';
 import { SuppliersScreen } from '../screens/suppliers/SuppliersScreen';
@@ -132,6 +133,7 @@ export function RootNavigator({
               name="BatchProgress"
               component={BatchProgressScreen}
             />
+            <Stack.Screen name="Statements" component={StatementsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="Capabilities" component={CapabilitiesScreen} />

@@ -102,6 +102,13 @@ export const errors = {
     'This vault can’t pay out that much right now. Withdraw less, or try again later.',
   vault_deposit_refused:
     'This vault can’t take that deposit right now. Try a smaller amount, or try again later.',
+  too_many_statements:
+    'Your other statements are still being prepared. Try again in a moment.',
+  statement_not_ready: 'This statement isn’t ready yet. Try again in a moment.',
+  proof_unavailable:
+    'A proof of payment is available only for a payment that is on its way or has arrived.',
+  confirmation_unavailable:
+    'A confirmation letter is available only for an active account.',
   insufficient_gas:
     'You need {{missingAmount}} more on this network to cover the network fee.',
 };

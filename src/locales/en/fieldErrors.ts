@@ -24,6 +24,8 @@ export const fieldErrors = {
   email_invalid: 'Enter a valid email address.',
   email_taken: 'This email already has an account. Sign in instead.',
   password_incorrect: 'This isn’t your current password.',
+  date_range_invalid: 'Choose a period that has already started.',
+  format_unsupported: 'Choose another format for this account.',
   date_invalid: 'Check this date.',
   too_young: 'You must be at least 18 years old.',
   photo_invalid: 'We can’t read this photo. Take or choose another one.',

@@ -17,6 +17,7 @@ import { pay } from './pay';
 import { paymentStatus } from './paymentStatus';
 import { review } from './review';
 import { settings } from './settings';
+import { statements } from './statements';
 import { suppliers } from './suppliers';
 import { verification } from './verification';
 import { vaults } from './vaults';
@@ -41,6 +42,7 @@ export const en = {
   pay,
   paymentStatus,
   review,
+  statements,
   suppliers,
   csvImport,
   batches,
