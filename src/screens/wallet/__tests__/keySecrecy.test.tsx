@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { mnemonicToAccount } from 'viem/accounts';
 
 import { createInMemoryApi } from '../../../../dev/api/createInMemoryApi';
