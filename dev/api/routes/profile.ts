@@ -63,6 +63,7 @@ export function createCapability(
     rail: 'SEPA',
     currency: 'EUR',
     direction: 'both',
+    canSend: true,
     corridors: [],
     perTxLimit: '25000.00',
     dailyLimit: '100000.00',

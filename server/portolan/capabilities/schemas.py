@@ -25,6 +25,8 @@ class CapabilityResponse(ResponseModel):
     rail: str
     currency: str
     direction: CapabilityDirection
+    can_send: bool
+    """False for an individual on an international rail, whatever the direction."""
     corridors: list[str]
     per_tx_limit: Amount
     daily_limit: Amount

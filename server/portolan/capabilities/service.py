@@ -34,6 +34,7 @@ def describe_capabilities(user: User) -> list[CapabilityResponse]:
             rail=capability.rail_code,
             currency=capability.currency,
             direction=capability.direction,
+            can_send=can_send(user, capability),
             corridors=capability.corridors,
             per_tx_limit=capability.per_tx_limit,
             daily_limit=capability.daily_limit,

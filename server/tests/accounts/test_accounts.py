@@ -86,3 +86,14 @@ def test_capability_list_shows_the_remaining_daily_limit(member, supplier):
         "SEPA": "49900.00",
         "SWIFT": "50000",
     }
+
+
+def test_capability_list_shows_that_an_individual_cannot_send_swift():
+    member = create_member(type=UserType.INDIVIDUAL)
+
+    capabilities = member.client.get("/capabilities").json["items"]
+
+    assert {item["rail"]: item["canSend"] for item in capabilities} == {
+        "SEPA": True,
+        "SWIFT": False,
+    }

@@ -1,7 +1,7 @@
 export const settings = {
   groups: { account: 'Account', display: 'Display', security: 'Security' },
   displayCurrency: 'Display currency',
-  systemDefault: 'Same as phone',
+  systemDefault: 'Automatic',
   appearance: { title: 'Appearance', light: 'Light', dark: 'Dark' },
   language: { title: 'Language', nativeName: 'English' },
   biometrics: {
@@ -32,11 +32,12 @@ export const settings = {
       out: 'Send only',
       both: 'Send and receive',
     },
+    businessOnly: 'Sending is for business accounts only.',
     legacy: 'Legacy',
     legacyHint:
       'Legacy coverage is kept from your earlier account. It works as usual.',
-    perTransactionLimit: 'Limit per transaction',
-    dailyLimit: 'Limit per day',
+    perTransactionLimit: 'Transaction limit',
+    dailyLimit: 'Daily limit',
     remainingDailyLimit: 'Left today',
     corridors: 'Countries you can pay',
     changeHint:
@@ -51,8 +52,10 @@ export const settings = {
     current: 'This device',
     lastActive: 'Active {{time}}',
     firstSignIn: 'First signed in {{date}}',
-    unconfirmed: 'Can’t move money',
+    unconfirmed: 'Not confirmed',
     hint: 'Don’t recognise a device? Sign it out, then change your password.',
+    confirmHint:
+      'This device can’t move money until you confirm it with an emailed code.',
     showMore: 'Show more devices',
     signOutTitle: 'Sign out {{name}}?',
     signOutMessage:

@@ -62,7 +62,8 @@ function SendingLimits({ capability }: CapabilityProps) {
 
 export function CapabilityCard({ capability }: CapabilityProps) {
   const { t } = useTranslation();
-  const { rail, currency, direction, legacy } = capability;
+  const { rail, currency, direction, canSend, legacy } = capability;
+  const usableDirection = direction === 'both' && !canSend ? 'in' : direction;
   const railKey = `settings.capabilities.rails.${rail}`;
 
   return (
@@ -77,7 +78,7 @@ export function CapabilityCard({ capability }: CapabilityProps) {
         titleVariant="titleMedium"
         subtitle={joinDetails(
           currency,
-          t(`settings.capabilities.directions.${direction}`),
+          t(`settings.capabilities.directions.${usableDirection}`),
         )}
         leading={
           <IconBadge
@@ -92,7 +93,12 @@ export function CapabilityCard({ capability }: CapabilityProps) {
           )
         }
       />
-      {direction !== 'in' && <SendingLimits capability={capability} />}
+      {canSend && <SendingLimits capability={capability} />}
+      {!canSend && direction !== 'in' && (
+        <AppText tone="textSecondary">
+          {t('settings.capabilities.businessOnly')}
+        </AppText>
+      )}
       {legacy && (
         <AppText variant="bodySmall" tone="textSecondary">
           {t('settings.capabilities.legacyHint')}

@@ -6,12 +6,16 @@ import {
   QueryContent,
   Screen,
 } from '../../components/common';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useDeviceConfirmation } from '../../hooks/useDeviceConfirmation';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useListDevicePagesInfiniteQuery } from '../../store/api/devicePages';
 import { DeviceRow } from './DeviceRow';
 
 export function DevicesScreen() {
   const { t } = useTranslation();
+  const { isDeviceVerified } = useCurrentUser();
+  const confirmDevice = useDeviceConfirmation();
   const query = useListDevicePagesInfiniteQuery();
 
   return (
@@ -20,6 +24,13 @@ export function DevicesScreen() {
       onRefresh={() => query.refetch()}
     >
       <OfflineNotice fetchedAt={query.fulfilledTimeStamp} />
+      {!isDeviceVerified && (
+        <Notice
+          tone="warning"
+          message={t('settings.devices.confirmHint')}
+          action={{ label: t('auth.device.title'), onPress: confirmDevice }}
+        />
+      )}
       <QueryContent query={query}>
         {({ pages }) => (
           <>

@@ -16,7 +16,7 @@ export function SettingsScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useRootNavigation();
-  const { email, deletionRequestedAt } = useCurrentUser();
+  const { deletionRequestedAt } = useCurrentUser();
 
   return (
     <Screen title={t('menu.settings')}>
@@ -25,7 +25,6 @@ export function SettingsScreen() {
         <MenuRow
           icon="person-outline"
           title={t('settings.profile.title')}
-          subtitle={email}
           onPress={() => navigation.navigate('Profile')}
         />
         <MenuRow

@@ -19,19 +19,22 @@ test('shows the limits of an outgoing capability', async () => {
   });
 
   expect(
-    await screen.findByLabelText('Limit per transaction: €10,000.00'),
+    await screen.findByLabelText('Transaction limit: €10,000.00'),
   ).toBeVisible();
-  expect(screen.getByLabelText('Limit per day: €50,000.00')).toBeVisible();
+  expect(screen.getByLabelText('Daily limit: €50,000.00')).toBeVisible();
   expect(screen.getByLabelText('Left today: €47,600.00')).toBeVisible();
 });
 
-test('shows no limits for an incoming capability', async () => {
-  await renderCapabilities({ direction: 'in' });
+test.each(['in', 'both'])(
+  'shows no limits for direction=%s if the user cannot send',
+  async (direction) => {
+    await renderCapabilities({ direction, canSend: false });
 
-  await screen.findByText('EUR · Receive only');
+    await screen.findByText('EUR · Receive only');
 
-  expect(screen.queryByText('Limit per day')).toBeNull();
-});
+    expect(screen.queryByText('Daily limit')).toBeNull();
+  },
+);
 
 test('lists corridors by country name', async () => {
   await renderCapabilities({ rail: 'SWIFT', corridors: ['VN', 'IN'] });
