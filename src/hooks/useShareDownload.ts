@@ -1,3 +1,4 @@
+import type { AxiosResponseTransformer } from 'axios';
 import { useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
@@ -6,6 +7,15 @@ import { useErrorMessage } from './useErrorMessage';
 import { useStoreDependencies } from './useStoreDependencies';
 
 const DOWNLOAD_TIMEOUT_MS = 60_000;
+
+/** An error response is JSON, although the request asked for bytes. */
+const parseErrorBody: AxiosResponseTransformer = (
+  data: ArrayBuffer,
+  headers,
+) =>
+  headers['content-type'] === 'application/json'
+    ? JSON.parse(new TextDecoder().decode(data))
+    : data;
 
 /** Downloads a file from the API and opens the share sheet. A failure appears in the snackbar. */
 export function useShareDownload() {
@@ -20,6 +30,7 @@ export function useShareDownload() {
       const { data, headers } = await httpClient.sendRequest<ArrayBuffer>({
         url: path,
         responseType: 'arraybuffer',
+        transformResponse: parseErrorBody,
         timeout: DOWNLOAD_TIMEOUT_MS,
       });
       const [mimeType] = String(headers['content-type']).split(';');

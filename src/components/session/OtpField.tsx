@@ -34,6 +34,8 @@ export function OtpField({ value, errorMessage, onChange }: OtpFieldProps) {
         textProps={{ maxFontSizeMultiplier: 1.4 }}
         textInputProps={{
           'aria-label': t('auth.otp.label'),
+          // The library's copy of value lags by a render, which would drop quickly typed digits.
+          value,
           // By default, the library truncates or ignores a pasted code that contains a space.
           maxLength: undefined,
           onChangeText: (text) =>

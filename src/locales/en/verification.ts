@@ -44,6 +44,8 @@ export const verification = {
     cameraDenied:
       'Allow camera access in your phone’s settings, or choose a photo from your library.',
   },
+  emailHelp:
+    'No email? Look in your spam folder. If the address is wrong, ask the team that invited you to correct it.',
   privacy: 'We send these details and the photo to our verification partner.',
   submit: 'Submit for verification',
   resubmit: 'Submit again',

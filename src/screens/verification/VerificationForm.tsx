@@ -1,7 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 
 import {
-  AppText,
   Button,
   Card,
   DiscardChangesGuard,
@@ -51,7 +50,10 @@ export function VerificationForm() {
           subtitle={t(`verification.steps.${step}.hint`, { email })}
         />
         {step === 'email' ? (
-          <DeviceOtpForm onConfirmed={flow.showNextStep} />
+          <>
+            <DeviceOtpForm onConfirmed={flow.showNextStep} />
+            <Notice message={t('verification.emailHelp')} />
+          </>
         ) : (
           <Card>
             <VerificationFields

@@ -15,12 +15,12 @@ function createSwitchableTransport(network) {
   const httpAdapter = getAdapter('http');
   return {
     baseUrl: transport.baseUrl,
-    async adapter(config) {
+    adapter: jest.fn(async (config) => {
       if (!network.isConnected()) {
         throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       }
       return httpAdapter(config);
-    },
+    }),
     connectSocket: (handlers) =>
       transport.connectSocket({
         ...handlers,

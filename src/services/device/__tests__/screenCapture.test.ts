@@ -1,4 +1,5 @@
 import {
+  allowScreenCaptureAsync,
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
 } from 'expo-screen-capture';
@@ -7,6 +8,7 @@ import { Platform } from 'react-native';
 import { screenCapture } from '../screenCapture';
 
 jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
@@ -25,4 +27,14 @@ test('sets FLAG_SECURE under its own key on Android', async () => {
   await screenCapture.protectAppSwitcher();
 
   expect(preventScreenCaptureAsync).toHaveBeenCalledWith('appSwitcher');
+});
+
+test('releases the key of a previous Android activity first', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await screenCapture.protectAppSwitcher();
+
+  expect(allowScreenCaptureAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    preventScreenCaptureAsync.mock.invocationCallOrder[0],
+  );
 });
