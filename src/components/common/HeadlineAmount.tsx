@@ -5,7 +5,10 @@ function selectVariant(characterCount: number) {
   if (characterCount <= 13) {
     return 'displaySmall';
   }
-  return characterCount <= 18 ? 'headlineMedium' : 'titleMedium';
+  if (characterCount <= 18) {
+    return 'headlineMedium';
+  }
+  return characterCount <= 22 ? 'titleLarge' : 'titleMedium';
 }
 
 /** The main figure of a screen. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { getTint, radii, spacing, type Tone } from '../../styles/theme';
+import { radii, spacing, type Tone } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -45,7 +45,8 @@ export function Notice({
     <View
       style={[
         styles.container,
-        { backgroundColor: isError ? getTint(colors.error) : colors.surface },
+        { backgroundColor: colors.surface },
+        isError && { borderWidth: 1, borderColor: colors.error },
       ]}
     >
       <Icon name={icon} tone={iconTone} />

@@ -55,5 +55,4 @@ export * from './fields/PasswordField';
 export * from './fields/PickerButton';
 export * from './fields/SegmentedField';
 export * from './fields/SelectField';
-export * from './fields/SwitchField';
 export * from './fields/TextField';

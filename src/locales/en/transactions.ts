@@ -20,7 +20,7 @@ export const transactions = {
   },
   timeline: {
     draft: 'Created',
-    awaiting_signature: 'Ready for your signature',
+    awaiting_signature: 'Signature requested',
     submitted: 'Submitted',
     processing: 'On its way',
     completed: 'Arrived',

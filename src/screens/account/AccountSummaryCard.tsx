@@ -18,7 +18,10 @@ export function AccountSummaryCard({
   displayCurrency,
 }: AccountSummaryCardProps) {
   const { t } = useTranslation();
-  const { formatExactBalance, formatValue } = useBalanceFormatter();
+  const { formatBalance, formatExactBalance, formatValue } =
+    useBalanceFormatter();
+  const compactBalance = formatBalance(account.balance, account.asset.id);
+  const exactBalance = formatExactBalance(account.balance, account.asset.id);
   const caption =
     account.asset.id === displayCurrency
       ? null
@@ -30,9 +33,12 @@ export function AccountSummaryCard({
         <AppText variant="bodySmall" tone="textSecondary">
           {t('account.balance')}
         </AppText>
-        <HeadlineAmount align="center">
-          {formatExactBalance(account.balance, account.asset.id)}
-        </HeadlineAmount>
+        <HeadlineAmount align="center">{compactBalance}</HeadlineAmount>
+        {exactBalance !== compactBalance && (
+          <AppText variant="bodySmall" tone="textSecondary" align="center">
+            {exactBalance}
+          </AppText>
+        )}
         {caption !== null && <AppText tone="textSecondary">{caption}</AppText>}
         <AccountBadge account={account} />
       </View>

@@ -38,7 +38,11 @@ export function ActivitySummaryCard({
     <View style={[styles.card, { backgroundColor: colors.primary }]}>
       <View style={styles.row}>
         {FLOW_NAMES.map((name) => (
-          <View key={name} accessible style={styles.flow}>
+          <View
+            key={name}
+            accessible
+            style={name === 'moneyOut' && styles.trailingSum}
+          >
             <AppText variant="bodySmall" tone="onPrimary">
               {t(`activity.summary.${name}`)}
             </AppText>
@@ -79,6 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  flow: { flexGrow: 1, minWidth: '45%' },
+  trailingSum: { flexGrow: 1, alignItems: 'flex-end' },
   divider: { height: 1, opacity: 0.25 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, AreaChart } from '../../components/common';
 import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePreferences } from '../../hooks/usePreferences';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ValueHistory } from '../../store/api/generated';
 import { spacing } from '../../styles/theme';
@@ -26,6 +27,7 @@ export function HistoryPlot({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { formatBalance } = useBalanceFormatter();
+  const { areBalancesHidden } = usePreferences();
   // A date without a price is omitted, because zero would be a wrong value.
   const pricedItems = items.flatMap(({ date, value }) =>
     value === null ? [] : { date, value },
@@ -52,7 +54,8 @@ export function HistoryPlot({
     <>
       <AppText variant="bodySmall" tone="textSecondary" style={styles.text}>
         {joinDetails(
-          formatBalance(netChange, currency, { hasPlusSign: true }),
+          !areBalancesHidden &&
+            formatBalance(netChange, currency, { hasPlusSign: true }),
           periodName,
         )}
       </AppText>

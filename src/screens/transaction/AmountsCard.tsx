@@ -95,7 +95,6 @@ export function AmountsCard({ transaction }: AmountsCardProps) {
         label={t('transactions.detail.fee')}
         value={formatAmount(fee, currency)}
       />
-      <NetworkFeeRow transaction={transaction} />
       {transaction.direction !== 'in' && (
         <DetailRow
           label={t('transactions.detail.total')}
@@ -107,6 +106,7 @@ export function AmountsCard({ transaction }: AmountsCardProps) {
           isTotal
         />
       )}
+      <NetworkFeeRow transaction={transaction} />
       <ConversionRows transaction={transaction} />
     </Card>
   );

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createInMemoryApi } from '../../../../dev/api/createInMemoryApi';
-import { createFiatAccount } from '../../../../dev/api/records/accounts';
+import {
+  createAsset,
+  createFiatAccount,
+  createWalletAccount,
+} from '../../../../dev/api/records/accounts';
 import { createTransaction } from '../../../../dev/api/records/transactions';
 import {
   pressButton,
@@ -35,6 +39,25 @@ describe('balances', () => {
     expect(screen.getByRole('button', { name: 'USDC' })).toHaveTextContent(
       /Base.*12,960.00.*≈ €12,000.00/,
     );
+  });
+
+  test('lists the funded wallet assets by descending value', async () => {
+    const assets = [
+      createWalletAccount({ asset: createAsset('ETH:base'), value: '90.00' }),
+      createWalletAccount({
+        asset: createAsset('EURC:base'),
+        balance: '0.000000',
+      }),
+      createWalletAccount({ asset: createAsset('USDC:base'), value: '100.00' }),
+    ];
+
+    await renderHome({ wallet: { assets } });
+
+    const titles = screen.getAllByText(/^(ETH|EURC|USDC)$/);
+    expect(titles.map((title) => title.props.children)).toEqual([
+      'USDC',
+      'ETH',
+    ]);
   });
 
   test('loads with one request', async () => {
