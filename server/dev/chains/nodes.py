@@ -26,8 +26,8 @@ SECONDS_PER_YEAR = 365 * 24 * 60 * 60
 RAY = 10**27
 TOKEN_SUPPLY_MINOR_UNITS = 10**18
 RETAINED_STATE_COUNT = 1024
-# Shorter than the time to finality, so that a crash loses no block that the ledger mirrors.
-STATE_INTERVAL_SECONDS = 3
+# A node also saves on exit. Each save rewrites every block, so it must stay infrequent.
+STATE_INTERVAL_SECONDS = 30
 
 
 @contextmanager

@@ -3,6 +3,7 @@
 from flask import current_app
 from sqlalchemy import select
 
+from dev.chains.local_chain import LocalChain
 from dev.sandbox.service import Sandbox
 from portolan.core.clock import get_now
 from portolan.core.database import db
@@ -13,6 +14,7 @@ from portolan.outbox.tasks import list_due_message_ids, process_due_messages
 from portolan.rates.tasks import refresh_coin_prices, refresh_reference_rates
 from portolan.vaults.sampling import sample_vault
 from portolan.vaults.service import list_enabled_vaults
+from portolan.wallets.models import NetworkCursor
 
 
 def set_chain_clocks(sandbox: Sandbox) -> None:
@@ -38,13 +40,23 @@ def index_chains(sandbox: Sandbox) -> None:
 def refresh_market_data(sandbox: Sandbox) -> None:
     """Bring the chains, prices and APYs up to date, which beat would do only in a minute."""
     set_chain_clocks(sandbox)
+    refresh_prices()
     for chain in sandbox.chains.values():
+        replace_lost_blocks(chain)
         # A resumed node has no state for the blocks before its last one.
         chain.finalize_blocks()
-    refresh_prices()
+        index_network(chain.network)
     for vault in list_enabled_vaults():
         sample_vault(vault.id)
     db.session.commit()
+
+
+def replace_lost_blocks(chain: LocalChain) -> None:
+    """After a crash a node resumes below the indexer's cursor, where it would go unread."""
+    cursor = db.session.get(NetworkCursor, chain.network)
+    latest_number = chain.web3.eth.block_number
+    if cursor and cursor.block_number > latest_number:
+        chain.mine_blocks(cursor.block_number - latest_number)
 
 
 def process_pending_work(sandbox: Sandbox) -> None:
