@@ -37,6 +37,7 @@ export * from './RowContent';
 export * from './Screen';
 export * from './ScreenList';
 export * from './SearchInput';
+export * from './SearchPanel';
 export * from './SectionTitle';
 export * from './SegmentedControl';
 export * from './Skeleton';

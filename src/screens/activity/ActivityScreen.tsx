@@ -1,13 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  EmptyState,
-  Screen,
-  SearchInput,
-  TopPanel,
-} from '../../components/common';
+import { EmptyState, Screen, SearchPanel } from '../../components/common';
 import { TransactionList } from '../../components/transactions/TransactionList';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -53,20 +47,12 @@ export function ActivityScreen() {
       hasBackButton={false}
       isScrollable={false}
       panel={
-        <TopPanel>
-          <AppText
-            role="heading"
-            variant="headlineMedium"
-            maxFontSizeMultiplier={1.4}
-          >
-            {t('common.tabs.activity')}
-          </AppText>
-          <SearchInput
-            label={t('activity.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </TopPanel>
+        <SearchPanel
+          title={t('common.tabs.activity')}
+          label={t('activity.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       }
     >
       <View style={styles.filterBar}>

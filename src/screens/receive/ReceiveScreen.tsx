@@ -36,10 +36,7 @@ export function ReceiveScreen({ route }: RootScreenProps<'Receive'>) {
         />
       ),
       wallet: (features.canUseWallet || wallet !== null) && (
-        <WalletReceiveDetails
-          address={wallet?.address}
-          initialAssetId={assetId}
-        />
+        <WalletReceiveDetails initialAssetId={assetId} />
       ),
     };
 

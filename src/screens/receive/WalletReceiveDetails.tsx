@@ -1,138 +1,62 @@
-import { useState } from 'react';
-import { Divider } from 'react-native-paper';
-
-import {
-  Button,
-  Card,
-  CopyableRow,
-  EmptyState,
-  FilterPill,
-  Notice,
-  PillRow,
-  QrCode,
-  QueryContent,
-} from '../../components/common';
-import { useServices } from '../../context/ServicesContext';
+import { EmptyState, Notice, QueryContent } from '../../components/common';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWalletAccess } from '../../hooks/useWalletAccess';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
-import { useListAssetsQuery, type AssetList } from '../../store/api/generated';
-import { getAssetNetwork } from '../../utils/assets';
-
-interface NetworkAddressProps {
-  address: string;
-  assetList: AssetList;
-  initialAssetId?: string;
-}
-
-function NetworkAddress({
-  address,
-  assetList: { items: assets, networks },
-  initialAssetId,
-}: NetworkAddressProps) {
-  const { t } = useTranslation();
-  const { sharing } = useServices();
-  const [networkId, setNetworkId] = useState(
-    initialAssetId && getAssetNetwork(initialAssetId),
-  );
-  const network = networks.find(({ id }) => id === networkId) ?? networks.at(0);
-
-  if (!network) {
-    return <Notice tone="warning" message={t('receive.wallet.noNetworks')} />;
-  }
-
-  const symbols = assets
-    .filter(
-      (asset) => asset.network === network.id && asset.kind !== 'vault_share',
-    )
-    .map((asset) => asset.symbol)
-    .join(', ');
-  const textParams = { address, network: network.name, symbols };
-  return (
-    <>
-      <PillRow>
-        {networks.map(({ id, name }) => (
-          <FilterPill
-            key={id}
-            label={name}
-            isActive={id === network.id}
-            onPress={() => setNetworkId(id)}
-          />
-        ))}
-      </PillRow>
-      <Notice
-        tone="warning"
-        title={t('receive.wallet.warningTitle', textParams)}
-        message={t('receive.wallet.warning', textParams)}
-      />
-      <Card variant="raised">
-        {/* A plain address, because many exchanges cannot scan an EIP-681 URI. */}
-        <QrCode value={address} label={t('receive.wallet.codeLabel')} />
-        <Divider />
-        <CopyableRow
-          label={t('account.walletAddress')}
-          value={address}
-          format="address"
-        />
-      </Card>
-      <Button
-        icon="share-outline"
-        label={t('receive.wallet.share')}
-        onPress={() =>
-          sharing.shareText(t('receive.wallet.shareText', textParams))
-        }
-      />
-    </>
-  );
-}
+import {
+  useListAssetsQuery,
+  type WalletResponse,
+} from '../../store/api/generated';
+import { NetworkAddress } from './NetworkAddress';
 
 interface WalletReceiveDetailsProps {
-  /** Undefined if no wallet is connected. */
-  address: string | undefined;
   initialAssetId?: string;
 }
 
 export function WalletReceiveDetails({
-  address,
   initialAssetId,
 }: WalletReceiveDetailsProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const assetsQuery = useListAssetsQuery();
-  const { access } = useWalletAccess();
+  // The cached overview can still hold the previous address after the wallet is replaced.
+  const { walletQuery, access } = useWalletAccess();
 
-  if (address === undefined) {
-    return (
-      <EmptyState
-        icon="wallet-outline"
-        title={t('receive.wallet.missingTitle')}
-        hint={t('receive.wallet.missingHint')}
-        action={{
-          label: t('receive.wallet.setUp'),
-          onPress: () => navigation.navigate('Wallet'),
-        }}
-      />
-    );
-  }
-  return (
-    <>
-      {(access === 'watchOnly' || access === 'keyMissing') && (
-        <Notice
-          tone="warning"
-          icon="eye-outline"
-          title={t('receive.wallet.watchOnlyTitle')}
-          message={t('receive.wallet.watchOnly')}
+  function renderWallet({ wallet }: WalletResponse) {
+    if (wallet === null) {
+      return (
+        <EmptyState
+          icon="wallet-outline"
+          title={t('receive.wallet.missingTitle')}
+          hint={t('receive.wallet.missingHint')}
+          action={{
+            label: t('receive.wallet.setUp'),
+            onPress: () => navigation.navigate('Wallet'),
+          }}
         />
-      )}
-      <QueryContent query={assetsQuery}>
-        {(assetList) => (
-          <NetworkAddress
-            address={address}
-            assetList={assetList}
-            initialAssetId={initialAssetId}
+      );
+    }
+    return (
+      <>
+        {(access === 'watchOnly' || access === 'keyMissing') && (
+          <Notice
+            tone="warning"
+            icon="eye-outline"
+            title={t('receive.wallet.watchOnlyTitle')}
+            message={t('receive.wallet.watchOnly')}
           />
         )}
-      </QueryContent>
-    </>
-  );
+        <QueryContent query={assetsQuery}>
+          {(assetList) => (
+            <NetworkAddress
+              address={wallet.address}
+              assetList={assetList}
+              initialAssetId={initialAssetId}
+            />
+          )}
+        </QueryContent>
+      </>
+    );
+  }
+
+  return <QueryContent query={walletQuery}>{renderWallet}</QueryContent>;
 }

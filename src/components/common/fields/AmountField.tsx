@@ -78,9 +78,15 @@ export function AmountField<
     onChange(parseText(text));
   }
 
-  const enterMaxAmount = maxAmount
-    ? () => changeText(formatAmountInput(maxAmount, regionalFormat))
-    : onMax;
+  const hasMaxButton = Boolean(maxAmount || onMax);
+
+  function enterMaxAmount() {
+    if (maxAmount) {
+      changeText(formatAmountInput(maxAmount, regionalFormat));
+    } else {
+      onMax?.();
+    }
+  }
 
   return (
     <FieldLayout {...layoutProps}>
@@ -99,10 +105,10 @@ export function AmountField<
         style={styles.input}
         trailing={
           <View
-            style={[styles.trailing, !enterMaxAmount && styles.trailingInset]}
+            style={[styles.trailing, !hasMaxButton && styles.trailingInset]}
           >
             <AppText tone="textSecondary">{getAssetSymbol(asset.id)}</AppText>
-            {enterMaxAmount ? (
+            {hasMaxButton ? (
               <Button
                 label={t('common.max')}
                 variant="text"

@@ -23,6 +23,7 @@ let api;
 beforeEach(() => {
   api = createInMemoryApi();
   api.overview.accounts.push(SWIFT_ACCOUNT);
+  api.wallet.details = createWallet();
 });
 
 function renderReceive(params?) {
@@ -73,10 +74,12 @@ describe('bank transfer', () => {
 });
 
 describe('wallet', () => {
-  test('the QR code holds the plain address', async () => {
+  test('the QR code holds the current address, also if the overview is stale', async () => {
+    api.overview.wallet.address = `0x${'1'.repeat(40)}`;
+
     await renderReceive({ method: 'wallet' });
 
-    expect(await readQrCode()).toBe(api.overview.wallet.address);
+    expect(await readQrCode()).toBe(api.wallet.details.address);
   });
 
   test('the warning names the network of the given asset and its supported assets', async () => {
@@ -92,7 +95,6 @@ describe('wallet', () => {
     api.wallet.details = createWallet({
       isWatchOnly: true,
       isProvenOnDevice: false,
-      address: api.overview.wallet.address,
     });
 
     await renderReceive({ method: 'wallet' });
@@ -103,7 +105,7 @@ describe('wallet', () => {
   });
 
   test('offers the setup if no wallet is connected', async () => {
-    api.overview.wallet = null;
+    api.wallet.details = null;
     const { onNavigate } = await renderReceive({ method: 'wallet' });
 
     await pressButton('Set up wallet');
