@@ -4,6 +4,7 @@ from portolan.users.models import KycStatus, UserType
 from tests.support.auth import create_client
 from tests.support.factories import (
     UserFactory,
+    create_member,
     create_supplier,
     fetch_transaction,
     finish_payment,

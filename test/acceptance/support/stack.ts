@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { create as createAxios } from 'axios';
 
-export const { API_URL, SANDBOX_URL } = process.env;
+export const API_URL = process.env.API_URL;
+export const SANDBOX_URL = process.env.SANDBOX_URL;
 if (!API_URL || !SANDBOX_URL) {
   throw new Error(
     'API_URL and SANDBOX_URL are not set. Run the acceptance tests through "npm run test:stack".',
