@@ -36,6 +36,8 @@ def request_missing_accounts(user: User) -> None:
 @register_handler
 def open_fiat_account(user_id: UUID, currency: str, rail: str) -> None:
     user = get_user(user_id)
+    if user.deleted_at:
+        return
     holder = Party(
         name=user.holder_name,
         country=user.country,
@@ -48,7 +50,7 @@ def open_fiat_account(user_id: UUID, currency: str, rail: str) -> None:
     )
 
     lock_user(user_id)
-    if currency in get_open_accounts(user_id):
+    if user.deleted_at or currency in get_open_accounts(user_id):
         return
     db.session.add(
         FiatAccount(

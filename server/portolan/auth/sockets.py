@@ -5,9 +5,10 @@ from uuid import UUID
 import flask
 from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
-from flask_socketio import ConnectionRefusedError, join_room
+from flask_socketio import join_room
 from jwt import PyJWTError
 from pydantic import BaseModel, ValidationError
+from socketio.exceptions import ConnectionRefusedError
 from sqlalchemy import func, update
 
 from portolan.auth.models import AuthSession
@@ -65,4 +66,4 @@ def schedule_disconnection(socket_ids: list[str]) -> None:
 def disconnect_sockets(socket_ids: list[str]) -> None:
     """Disconnect each socket through Redis, in whichever process holds it."""
     for socket_id in socket_ids:
-        socketio.server.disconnect(socket_id)
+        socketio.server.disconnect(socket_id)  # type: ignore[attr-defined]  # Missing in the stubs.

@@ -1,5 +1,7 @@
 from typing import Any
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from portolan.core.database import Base, CreatedAt, PrimaryKey
@@ -14,4 +16,6 @@ class AuditRecord(Base):
     operator: Mapped[str]
     command: Mapped[str]
     arguments: Mapped[dict[str, Any]]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    """The member whom --email selected."""
     created_at: Mapped[CreatedAt] = mapped_column(index=True)

@@ -27,6 +27,9 @@ def notify_received(user: User, transaction: Transaction) -> None:
 
 
 def notify_unsuccessful(user: User, transaction: Transaction) -> None:
+    # Money can still reach the closed account of a user whose email is erased.
+    if user.deleted_at:
+        return
     amount = format_amount(transaction.amount, transaction.currency)
     outcome = (
         "was returned" if transaction.status is TransactionStatus.RETURNED else "failed"
