@@ -45,6 +45,7 @@ def list_batches(query: PageQuery) -> BatchPage:
 
 
 @blueprint.post("/batches")
+@require_verified_device
 @blueprint.input(BatchRequest, arg_name="body")
 @blueprint.output(BatchPreview, status_code=201)
 def create_batch(body: BatchRequest) -> BatchPreview:
@@ -55,6 +56,7 @@ def create_batch(body: BatchRequest) -> BatchPreview:
 
 
 @blueprint.post("/batches/preview")
+@require_verified_device
 @blueprint.input(CsvUpload, location="form_and_files", arg_name="body")
 @blueprint.output(BatchPreview)
 def import_batch(body: CsvUpload) -> BatchPreview:
@@ -79,6 +81,7 @@ def get_batch(batch_id: UUID) -> BatchProgress:
 
 
 @blueprint.delete("/batches/<uuid:batch_id>")
+@require_verified_device
 @blueprint.output({}, status_code=204)
 def delete_batch(batch_id: UUID) -> str:
     service.delete_batch(get_current_user_id(), batch_id)
@@ -107,6 +110,7 @@ def update_batch_row(batch_id: UUID, row_id: UUID, body: BatchRowRequest) -> str
 
 
 @blueprint.delete("/batches/<uuid:batch_id>/rows/<uuid:row_id>")
+@require_verified_device
 @blueprint.output({}, status_code=204)
 def delete_batch_row(batch_id: UUID, row_id: UUID) -> str:
     service.delete_row(get_current_user_id(), batch_id, row_id)
