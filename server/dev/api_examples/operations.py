@@ -50,6 +50,11 @@ OPERATIONS = {
 }
 
 
+def resolve_schema(schema: dict[str, Any]) -> dict[str, Any]:
+    schemas: dict[str, dict[str, Any]] = OPENAPI_DOCUMENT["components"]["schemas"]
+    return schemas[schema["$ref"].rpartition("/")[2]] if "$ref" in schema else schema
+
+
 def check_response(response: httpx.Response) -> httpx.Response:
     if not response.is_success:
         raise RuntimeError(

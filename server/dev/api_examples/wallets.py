@@ -10,10 +10,8 @@ from dev.api_examples.operations import ExampleRequest
 from dev.chains.local_chain import FAUCET_ADDRESS
 from dev.chains.networks import VAULTS
 from dev.chains.signer import sign_step
-from dev.sandbox.service import Sandbox
-from dev.seed.tasks import process_pending_work
+from dev.seed.tasks import index_chains
 from portolan.core.database import db
-from portolan.indexer.service import index_network
 from portolan.vaults.listing import add_vault
 from portolan.vaults.schemas import VaultRequest
 from portolan.vaults.service import list_enabled_vaults
@@ -22,15 +20,6 @@ from portolan.wallets.schemas import WalletChallengeResponse
 from portolan.wallets.service import find_wallet
 
 OPENING_BALANCES = {"ETH:base": "1", "USDC:base": "5000"}
-
-
-def index_chains(sandbox: Sandbox) -> None:
-    """Broadcast what is signed, finalize it and index it."""
-    process_pending_work(sandbox)
-    for network, chain in sandbox.chains.items():
-        chain.finalize_blocks()
-        index_network(network)
-    process_pending_work(sandbox)
 
 
 def derive_key(member: ApiMember) -> LocalAccount:
