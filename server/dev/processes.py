@@ -35,7 +35,9 @@ def build_beat_command(settings: StackSettings) -> list[str]:
     return [*CELERY_COMMAND, "beat", f"--schedule={settings.state_directory / 'beat'}"]
 
 
-def build_api_command(host: str, port: int) -> list[str]:
+def build_api_command(
+    host: str, port: int, app_name: str = "dev.wsgi:app"
+) -> list[str]:
     options = [
         "--worker-class=gevent",
         "--graceful-timeout=3",
@@ -49,7 +51,7 @@ def build_api_command(host: str, port: int) -> list[str]:
         "gunicorn",
         *options,
         f"--bind={host}:{port}",
-        "dev.wsgi:app",
+        app_name,
     ]
 
 
