@@ -25,7 +25,7 @@ export const review = {
   costUnavailable: 'No price available',
   arrives: 'Arrives',
   total: 'You pay',
-  remainingLimit: '{{amount}} of your daily limit is left after this.',
+  remainingLimit: '{{amount}} of today’s limit is left after this.',
   networkWarning:
     'Check the whole address, and that the recipient uses {{network}}. This transfer can’t be reversed.',
   payeeCheck: {

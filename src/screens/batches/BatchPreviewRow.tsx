@@ -85,7 +85,7 @@ export function BatchPreviewRow({
           t('csvImport.row', { number: row.rowNumber }),
           row.sentReference ?? row.reference,
         )}
-        maxLines={2}
+        hasChevron={!terms}
         trailing={
           <>
             <AppText variant="titleMedium">{amountText}</AppText>

@@ -9,7 +9,6 @@ import {
   Screen,
   SectionTitle,
   SelectField,
-  TextField,
 } from '../../components/common';
 import { PaymentWarnings } from '../../components/payments/PaymentWarnings';
 import { ReferenceField } from '../../components/payments/ReferenceField';
@@ -22,33 +21,16 @@ import { useDeleteBatchRowMutation } from '../../store/api/batches';
 import { type RowPreview, useListAssetsQuery } from '../../store/api/generated';
 import { getOptionKey } from '../../utils/paymentOptions';
 import { getAmountAsset } from '../../utils/quotes';
+import { RECIPIENT_COLUMNS, RecipientCellField } from './RecipientCellField';
 import { AUTOMATIC_OPTION_KEY, useBatchRowForm } from './useBatchRowForm';
-
-const RECIPIENT_FIELDS = [
-  { name: 'name', autoCapitalize: 'words' },
-  { name: 'country', autoCapitalize: 'words' },
-  { name: 'city', autoCapitalize: 'words' },
-  { name: 'currency', autoCapitalize: 'characters' },
-  { name: 'iban', autoCapitalize: 'characters', isMonospace: true },
-  { name: 'accountNumber', autoCapitalize: 'characters', isMonospace: true },
-  { name: 'swift', autoCapitalize: 'characters', isMonospace: true },
-  {
-    name: 'address',
-    autoCapitalize: 'none',
-    isMonospace: true,
-    multiline: true,
-  },
-  { name: 'network', autoCapitalize: 'none' },
-] as const;
 
 /** Empty cells are left out unless the recipient has an error, which filling one of them may fix. */
 function listEditableFields({ errors, recipient }: RowPreview) {
   const isInvalid = (name: string) =>
     errors.some(({ field }) => field === name);
-  const invalidFields = RECIPIENT_FIELDS.filter(({ name }) => isInvalid(name));
-  const otherFields = RECIPIENT_FIELDS.filter(
-    ({ name }) =>
-      !isInvalid(name) && (recipient[name] || invalidFields.length > 0),
+  const invalidFields = RECIPIENT_COLUMNS.filter((name) => isInvalid(name));
+  const otherFields = RECIPIENT_COLUMNS.filter(
+    (name) => !isInvalid(name) && (recipient[name] || invalidFields.length > 0),
   );
   return { invalidFields, otherFields };
 }
@@ -77,25 +59,6 @@ export function BatchRowScreen({
   async function removeRow() {
     await deleteBatchRow({ batchId, rowId: row.id }).unwrap();
     navigation.goBack();
-  }
-
-  function renderRecipientField(field: (typeof RECIPIENT_FIELDS)[number]) {
-    const isRequired =
-      field.name === 'name' ||
-      row.errors.some(
-        (error) => error.field === field.name && error.code === 'required',
-      );
-    return (
-      <TextField
-        key={field.name}
-        {...field}
-        control={control}
-        label={t(`csvImport.columns.${field.name}`)}
-        autoComplete="off"
-        autoCorrect={false}
-        isOptional={!isRequired}
-      />
-    );
   }
 
   return (
@@ -132,7 +95,9 @@ export function BatchRowScreen({
             leading={<SupplierAvatar name={row.name} />}
           />
         )}
-        {invalidFields.map(renderRecipientField)}
+        {invalidFields.map((name) => (
+          <RecipientCellField key={name} control={control} name={name} />
+        ))}
         <AmountField
           control={control}
           name="amount"
@@ -161,7 +126,11 @@ export function BatchRowScreen({
       {row.supplierId === null && (
         <>
           <SectionTitle title={t('batches.recipient')} />
-          <Card>{otherFields.map(renderRecipientField)}</Card>
+          <Card>
+            {otherFields.map((name) => (
+              <RecipientCellField key={name} control={control} name={name} />
+            ))}
+          </Card>
         </>
       )}
       <DiscardChangesGuard

@@ -10,7 +10,7 @@ import { getOptionKey } from '../../utils/paymentOptions';
 /** Lets the server choose the cheapest route that has funds. */
 export const AUTOMATIC_OPTION_KEY = 'automatic';
 
-interface BatchRowFormValues extends RecipientFields {
+export interface BatchRowFormValues extends RecipientFields {
   amount: string;
   reference: string;
   optionKey: string;

@@ -7,7 +7,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/types';
 import { useLazyListSuppliersQuery } from '../../store/api/generated';
-import { radii } from '../../styles/theme';
 import {
   type EpcParseResult,
   type EpcPayment,
@@ -87,10 +86,5 @@ export function InvoiceScanScreen({
 }
 
 const styles = StyleSheet.create({
-  scanner: {
-    flexGrow: 1,
-    minHeight: 240,
-    borderRadius: radii.panel,
-    overflow: 'hidden',
-  },
+  scanner: { flexGrow: 1 },
 });

@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { SecurityHoldNotice } from '../../components/account/SecurityHoldNotice';
 import { VerificationBanner } from '../../components/account/VerificationBanner';
 import {
-  AppText,
   Button,
   EmptyState,
   Notice,
   Screen,
-  SearchInput,
+  SearchPanel,
   SectionTitle,
-  TopPanel,
 } from '../../components/common';
 import { SupplierList } from '../../components/suppliers/SupplierList';
 import { SupplierRow } from '../../components/suppliers/SupplierRow';
@@ -82,16 +80,12 @@ export function PayScreen() {
       hasBackButton={false}
       isScrollable={false}
       panel={
-        <TopPanel>
-          <AppText role="heading" variant="headlineMedium">
-            {t('pay.title')}
-          </AppText>
-          <SearchInput
-            label={t('suppliers.search')}
-            value={search}
-            onChangeText={setSearch}
-          />
-        </TopPanel>
+        <SearchPanel
+          title={t('pay.title')}
+          label={t('suppliers.search')}
+          value={search}
+          onChangeText={setSearch}
+        />
       }
     >
       <SupplierList

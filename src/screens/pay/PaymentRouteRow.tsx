@@ -57,11 +57,13 @@ export function PaymentRouteRow({
           <AppText variant="titleSmall" style={styles.title}>
             {formatRouteName(option)}
           </AppText>
-          {hasBadges && route?.isCheapest && (
-            <Badge tone="success" label={t('pay.routes.cheapest')} />
-          )}
-          {hasBadges && route?.isFastest && (
-            <Badge label={t('pay.routes.fastest')} />
+          {hasBadges && (route?.isCheapest || route?.isFastest) && (
+            <View style={styles.badges}>
+              {route.isCheapest && (
+                <Badge tone="success" label={t('pay.routes.cheapest')} />
+              )}
+              {route.isFastest && <Badge label={t('pay.routes.fastest')} />}
+            </View>
           )}
         </View>
         {route?.terms && (
@@ -107,5 +109,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  badges: { flexDirection: 'row', gap: spacing.xs },
   title: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -115,7 +115,15 @@ export function PaymentStatusScreen({
               navigation.replace('TransactionDetail', { transactionId })
             }
           />
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          <Button
+            variant={
+              query.data?.status === 'awaiting_signature'
+                ? 'secondary'
+                : 'primary'
+            }
+            label={t('common.done')}
+            onPress={navigation.goBack}
+          />
         </ButtonRow>
       }
     >

@@ -14,10 +14,7 @@ import {
 import { MAX_NAME_LENGTH } from '../../config/textLimits';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
-import type {
-  AssetResponse,
-  SupplierResponse,
-} from '../../store/api/generated';
+import type { AssetList, SupplierResponse } from '../../store/api/generated';
 import { BankDetailsFields } from './BankDetailsFields';
 import { DeleteSupplierRow } from './DeleteSupplierRow';
 import { SimilarAddressSheet } from './SimilarAddressSheet';
@@ -28,7 +25,7 @@ interface SupplierFormProps {
   title: string;
   /** A saved supplier, or the initial values of a new one. */
   supplier: Partial<SupplierResponse>;
-  assets: AssetResponse[];
+  assetList: AssetList;
   warning?: string;
   onSaved: (supplier: SupplierResponse) => void;
   onDeleted: () => void;
@@ -37,7 +34,7 @@ interface SupplierFormProps {
 export function SupplierForm({
   title,
   supplier,
-  assets,
+  assetList,
   warning,
   onSaved,
   onDeleted,
@@ -58,7 +55,7 @@ export function SupplierForm({
   } = form;
   const methods = useWatch({ control, name: 'methods' });
 
-  const fiatCurrencies = assets
+  const fiatCurrencies = assetList.items
     .filter(({ kind }) => kind === 'fiat')
     .map(({ id }) => id);
   const currencyOptions = [
@@ -129,7 +126,7 @@ export function SupplierForm({
       </Card>
       {methods !== 'crypto' && <BankDetailsFields control={control} />}
       {methods !== 'bank' && (
-        <WalletDetailsFields form={form} assets={assets} />
+        <WalletDetailsFields form={form} assetList={assetList} />
       )}
       {supplier.id ? (
         <DeleteSupplierRow

@@ -41,7 +41,7 @@ export function SupplierFormScreen({
     <SupplierForm
       title={title}
       supplier={supplier}
-      assets={assetsQuery.data.items}
+      assetList={assetsQuery.data}
       warning={payment && t('suppliers.scannedHint')}
       onSaved={closeForm}
       onDeleted={navigation.goBack}

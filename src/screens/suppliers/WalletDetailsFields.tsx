@@ -1,33 +1,29 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
-import {
-  Card,
-  IconButton,
-  SelectField,
-  TextField,
-} from '../../components/common';
-import { useServices } from '../../context/ServicesContext';
+import { Card, SelectField } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { AssetResponse } from '../../store/api/generated';
+import type { AssetList } from '../../store/api/generated';
+import { getAssetNetwork } from '../../utils/assets';
+import { resolvePaymentTarget } from '../../utils/paymentUri';
 import { parseAddress } from '../../utils/walletAddress';
+import { AddressField } from '../wallet/AddressField';
 import type { SupplierFormValues } from './supplierFormValues';
 
 interface WalletDetailsFieldsProps {
   form: UseFormReturn<SupplierFormValues>;
-  assets: AssetResponse[];
+  assetList: AssetList;
 }
 
 export function WalletDetailsFields({
-  form: { control, setValue },
-  assets,
+  form: { control, getValues, setError, setValue },
+  assetList,
 }: WalletDetailsFieldsProps) {
   const { t } = useTranslation();
   const { formatAssetLabel } = useFormatters();
-  const { clipboard } = useServices();
   const currency = useWatch({ control, name: 'currency' });
   // An imported supplier can have a stablecoin's symbol as its currency.
-  const options = assets
+  const options = assetList.items
     .filter(
       ({ kind, pegCurrency, symbol }) =>
         kind === 'token' && [pegCurrency, symbol].includes(currency),
@@ -39,11 +35,27 @@ export function WalletDetailsFields({
     return !errorCode || t(`fieldErrors.${errorCode}`);
   }
 
-  async function pasteAddress() {
-    setValue('address', await clipboard.getText(), {
+  /** Accepts a plain address, or a payment URI that can also name the stablecoin. */
+  function importAddress(text: string) {
+    const selectedNetwork = getAssetNetwork(getValues('walletAsset')) ?? '';
+    const { value: target, errorCode } = resolvePaymentTarget(
+      text,
+      assetList,
+      selectedNetwork,
+    );
+    if (errorCode) {
+      setError('address', { message: t(`fieldErrors.${errorCode}`) });
+      return;
+    }
+    setValue('address', target.address, {
       shouldDirty: true,
       shouldValidate: true,
     });
+    if (target.assetId) {
+      setValue('walletAsset', target.assetId, { shouldValidate: true });
+    } else if (target.network && target.network !== selectedNetwork) {
+      setValue('walletAsset', '');
+    }
   }
 
   return (
@@ -65,25 +77,12 @@ export function WalletDetailsFields({
             t('fieldErrors.selection_required'),
         }}
       />
-      <TextField
+      <AddressField
         control={control}
         name="address"
         label={t('suppliers.fields.address')}
-        placeholder="0x"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        isMonospace
-        multiline
         rules={{ validate: validateAddress }}
-        trailing={
-          <IconButton
-            icon="clipboard-outline"
-            tone="primary"
-            label={t('common.paste')}
-            onPress={pasteAddress}
-          />
-        }
+        onImportText={importAddress}
       />
     </Card>
   );

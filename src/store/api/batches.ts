@@ -1,3 +1,4 @@
+import { CURSOR_PAGINATION } from './cursorPagination';
 import { api, type BatchPage, type BatchPreview } from './generated';
 
 /** Long enough for the review screen to take over the preview that created its batch. */
@@ -19,10 +20,7 @@ const batchesApi = api
   .injectEndpoints({
     endpoints: (build) => ({
       listBatchPages: build.infiniteQuery<BatchPage, void, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (lastPage) => lastPage.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGINATION,
         query: ({ pageParam }) => ({
           url: '/batches',
           params: { cursor: pageParam ?? undefined },

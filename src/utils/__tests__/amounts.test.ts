@@ -1,6 +1,7 @@
 import {
   addAmounts,
   compareAmounts,
+  roundAmountUp,
   subtractAmounts,
   toMinorUnits,
 } from '../amounts';
@@ -32,5 +33,15 @@ describe('arithmetic', () => {
 
   it('compares amounts that differ in the 18th decimal', () => {
     expect(compareAmounts('1000.000000000000000001', '1000')).toBe(1);
+  });
+});
+
+describe('roundAmountUp', () => {
+  it.each([
+    ['1.2300', '1.2300'],
+    ['1.2301', '1.24'],
+    ['9.999', '10.00'],
+  ])('rounds %s to %s', (amount, expectedAmount) => {
+    expect(roundAmountUp(amount, 2)).toBe(expectedAmount);
   });
 });

@@ -123,6 +123,8 @@ test('the request is persisted before it is sent', async () => {
 
 test('a request that cannot be persisted is not sent', async () => {
   const { api } = await openReview();
+  // redux-persist logs the failed write.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
 
   await jest.mocked(AsyncStorage.setItem).withImplementation(
     () => Promise.reject(new Error('disk full')),

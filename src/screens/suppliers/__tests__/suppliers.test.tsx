@@ -157,6 +157,17 @@ test('a wallet supplier is saved with its stablecoin and network', async () => {
   });
 });
 
+test('a pasted payment URI fills in only its address', async () => {
+  const { services } = await renderSuppliers();
+  await pressButton('Add supplier');
+  await pressControl('radio', 'Wallet');
+  await services.clipboard.setText(`ethereum:${ADDRESS}`);
+
+  await pressButton('Paste');
+
+  expect(screen.getByLabelText('Wallet address')).toHaveDisplayValue(ADDRESS);
+});
+
 test('a look-alike address is saved only after a warning', async () => {
   api.failOnce('createSupplier', 409, 'similar_address', {
     supplierName: 'Harbor Packaging',
