@@ -5,7 +5,7 @@ import { useHasWalletKeyQuery } from '../store/api/walletKeys';
 import { useCurrentUser } from './useCurrentUser';
 import { useTranslation } from './useTranslation';
 
-export type WalletAccess =
+type WalletAccess =
   'loading' | 'missing' | 'watchOnly' | 'keyMissing' | 'unproven' | 'ready';
 
 function getWalletAccess(

@@ -11,7 +11,11 @@ import { readChainBalance } from './support/chains';
 import { createMember, findAccount } from './support/members';
 import { renderAcceptanceApp } from './support/renderAcceptanceApp';
 import { sandbox, waitUntil } from './support/stack';
-import { createWalletMember, waitForCompletion } from './support/wallets';
+import {
+  createWalletMember,
+  fetchAsset,
+  waitForCompletion,
+} from './support/wallets';
 
 const ROUND_TRIP_TIMEOUT_MS = 480_000;
 
@@ -104,6 +108,26 @@ test('1,000 in a vault at 5% projects about 1,050 after 12 months, as an estimat
 
   expect(await screen.findByLabelText('12 months: 1,050.00')).toBeOnTheScreen();
   expect(screen.getByText(/estimate, not guaranteed/)).toBeOnTheScreen();
+});
+
+test('a partial withdrawal returns exactly the requested amount', async () => {
+  const { member, address, secureStorage } = await createWalletMember({
+    'USDC:base': '500',
+    'ETH:base': '0.05',
+  });
+  await renderAcceptanceApp(member, { secureStorage });
+  await depositWholeBalance();
+
+  await openVault();
+  await pressButton('Withdraw');
+  await fillField('Amount to withdraw', '120.5');
+  await pressButton('Review');
+  await pressButton('Confirm');
+  await waitForCompletion();
+
+  expect(
+    await readChainBalance(await fetchAsset(member, 'USDC:base'), address),
+  ).toBe(120_500_000n);
 });
 
 test(

@@ -45,10 +45,14 @@ async function reviewSupplierPayment(amount) {
   await pressButton('Review');
 }
 
-async function reviewSend(address, amount) {
+async function openSend(address) {
   await pressButton('Quick actions');
   await pressButton(/Send from wallet/);
   await fillField('Recipient address', address);
+}
+
+async function reviewSend(address, amount) {
+  await openSend(address);
   await fillField('Amount', amount);
   await pressButton('Review');
 }
@@ -123,6 +127,24 @@ test('an amount of ETH keeps every digit from the review to the chain', async ()
   expect(await waitUntil(() => readChainBalance(asset, recipient))).toBe(
     731004890000000000000n,
   );
+});
+
+test('Max of the gas asset leaves enough for the network fee', async () => {
+  const { member, secureStorage } = await createWalletMember({
+    'ETH:base': '0.01',
+  });
+  const recipient = createAddress();
+  await renderAcceptanceApp(member, { secureStorage });
+
+  await openSend(recipient);
+  await pressButton('Max');
+  await pressButton('Review');
+  await pressButton('Confirm');
+
+  const asset = await fetchAsset(member, 'ETH:base');
+  expect(
+    await waitUntil(() => readChainBalance(asset, recipient)),
+  ).toBeGreaterThan(9n * 10n ** 15n);
 });
 
 test('a token send without gas shows the missing amount before any prompt', async () => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOfflineReason } from '../../hooks/useIsOffline';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWalletAccess } from '../../hooks/useWalletAccess';
 import {
@@ -76,7 +76,7 @@ function ReplacementSheet({
 /** Signs the pending steps again, with the same nonces and a higher fee that the user reviews. */
 export function ReplacementActions({ transaction }: ReplacementActionsProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const { signingBlocker } = useWalletAccess();
   const [createReplacementPlan] = useCreateReplacementPlanMutation();
   const { runAction, isRunning, errorMessage } = useAsyncAction();
@@ -101,9 +101,7 @@ export function ReplacementActions({ transaction }: ReplacementActionsProps) {
         icon="flash-outline"
         variant="secondary"
         isLoading={isRunning}
-        disabledReason={
-          isOffline ? t('common.disabledReason.offline') : signingBlocker
-        }
+        disabledReason={offlineReason ?? signingBlocker}
         onPress={() => runAction(loadPlan)}
       />
       {plan && (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOfflineReason } from '../../hooks/useIsOffline';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWalletAccess } from '../../hooks/useWalletAccess';
 import { useWalletSigning } from '../../hooks/useWalletSigning';
@@ -23,7 +23,7 @@ export function SignatureActions({ transaction }: SignatureActionsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { snackbar } = useServices();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const { access } = useWalletAccess();
   const { signTransactions } = useWalletSigning();
   const [cancelTransaction] = useCancelTransactionMutation();
@@ -62,13 +62,13 @@ export function SignatureActions({ transaction }: SignatureActionsProps) {
         icon="finger-print"
         isLoading={signing.isRunning}
         isDisabled={access !== 'ready'}
-        disabledReason={isOffline ? t('common.disabledReason.offline') : null}
+        disabledReason={offlineReason}
         onPress={() => signing.runAction(resumeSigning)}
       />
       <Button
         label={t('wallet.steps.cancel')}
         variant="secondary"
-        isDisabled={isOffline || signing.isRunning}
+        isDisabled={offlineReason !== null || signing.isRunning}
         onPress={() => setIsCancelSheetOpen(true)}
       />
       <ConfirmationSheet

@@ -29,14 +29,14 @@ function WalletStepsContent({ transaction }: WalletStepsProps) {
 
   return (
     <>
-      {steps && steps.items.length > 1 && (
-        <StepListCard steps={steps.items} assetId={transaction.currency} />
-      )}
       {(status === 'draft' || status === 'awaiting_signature') && (
         <SignatureActions transaction={transaction} />
       )}
       {isPending && steps?.canReplace && (
         <ReplacementActions transaction={transaction} />
+      )}
+      {steps && steps.items.length > 1 && (
+        <StepListCard steps={steps.items} assetId={transaction.currency} />
       )}
     </>
   );

@@ -23,8 +23,7 @@ export const vaults = {
   vaultRisks: 'About this vault',
   contract: 'Vault contract',
   position: {
-    title: 'Your position',
-    currentValue: 'Current value',
+    currentValue: 'Current value of your position',
     principal: 'Principal',
     earnings: 'Earnings',
     loss: 'Loss',

@@ -82,7 +82,7 @@ export const wallet = {
   import: {
     title: 'Import a wallet',
     restoreTitle: 'Restore wallet',
-    restoreHint: 'Enter the recovery phrase of the wallet {{address}}.',
+    restoreHint: 'To restore {{address}}, enter its recovery phrase.',
     phraseHint: 'Usually 12 or 24 words, in order.',
     wordCount: { one: '1 word', other: '{{count}} words' },
     privacy:

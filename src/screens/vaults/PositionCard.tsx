@@ -1,4 +1,11 @@
-import { AppText, Card, DetailRow } from '../../components/common';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Card,
+  DetailRow,
+  HeadlineAmount,
+} from '../../components/common';
 import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { VaultPositionResponse } from '../../store/api/generated';
@@ -18,13 +25,14 @@ export function PositionCard({
 
   return (
     <Card>
-      <AppText role="heading" variant="titleSmall">
-        {t('vaults.position.title')}
-      </AppText>
-      <DetailRow
-        label={t('vaults.position.currentValue')}
-        value={formatExactBalance(currentValue, asset)}
-      />
+      <View accessible>
+        <AppText variant="bodySmall" tone="textSecondary">
+          {t('vaults.position.currentValue')}
+        </AppText>
+        <HeadlineAmount>
+          {formatExactBalance(currentValue, asset)}
+        </HeadlineAmount>
+      </View>
       <DetailRow
         label={t('vaults.position.principal')}
         value={formatExactBalance(principal, asset)}

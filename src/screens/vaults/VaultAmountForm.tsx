@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 
 import {
   Button,
+  Card,
   DiscardChangesGuard,
   Notice,
   Screen,
@@ -63,13 +64,15 @@ export function VaultAmountForm({
         title={vault.name}
         subtitle={formatAssetLabel(asset.id)}
       />
-      <BalanceAmountField
-        control={form.control}
-        name="amount"
-        label={t(`vaults.${action}.amount`)}
-        asset={asset}
-        balance={balance}
-      />
+      <Card>
+        <BalanceAmountField
+          control={form.control}
+          name="amount"
+          label={t(`vaults.${action}.amount`)}
+          asset={asset}
+          balance={balance}
+        />
+      </Card>
       {children}
       <DiscardChangesGuard hasChanges={isDirty} />
     </Screen>

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
-    minWidth: '45%',
+    flexBasis: '45%',
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     alignItems: 'center',

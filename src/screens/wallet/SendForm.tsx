@@ -1,5 +1,6 @@
 import {
   Button,
+  Card,
   DiscardChangesGuard,
   Notice,
   Screen,
@@ -65,21 +66,23 @@ export function SendForm({ wallet, assetList, initialAssetId }: SendFormProps) {
         </>
       }
     >
-      <AddressField
-        control={form.control}
-        name="address"
-        label={t('wallet.send.recipient')}
-        rules={addressRules}
-        onImportText={importText}
-      />
-      <SelectField
-        control={form.control}
-        name="assetId"
-        label={t('wallet.send.asset')}
-        options={assetOptions}
-      />
-      {asset && (
-        <>
+      <Card>
+        <AddressField
+          control={form.control}
+          name="address"
+          label={t('wallet.send.recipient')}
+          rules={addressRules}
+          onImportText={importText}
+        />
+      </Card>
+      <Card>
+        <SelectField
+          control={form.control}
+          name="assetId"
+          label={t('wallet.send.asset')}
+          options={assetOptions}
+        />
+        {asset && (
           <BalanceAmountField
             control={form.control}
             name="amount"
@@ -88,13 +91,15 @@ export function SendForm({ wallet, assetList, initialAssetId }: SendFormProps) {
             balance={balance}
             hint={isMax ? t('wallet.send.feeDeducted') : undefined}
           />
-          <Notice
-            tone="warning"
-            message={t('wallet.send.networkWarning', {
-              asset: formatAssetLabel(asset.id),
-            })}
-          />
-        </>
+        )}
+      </Card>
+      {asset && (
+        <Notice
+          tone="warning"
+          message={t('wallet.send.networkWarning', {
+            asset: formatAssetLabel(asset.id),
+          })}
+        />
       )}
       <DiscardChangesGuard hasChanges={isDirty} />
     </Screen>

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import {
   AppText,
   Button,
+  Card,
   DiscardChangesGuard,
   Notice,
   Screen,
@@ -67,24 +68,26 @@ export function WalletImportScreen() {
           })}
         </AppText>
       )}
-      <TextField
-        control={form.control}
-        name="phrase"
-        label={t('wallet.phrase.title')}
-        hint={
-          wordCount === 0
-            ? t('wallet.import.phraseHint')
-            : t('wallet.import.wordCount', { count: wordCount })
-        }
-        rules={{ validate: validatePhrase }}
-        multiline
-        keyboardType={KEYBOARD_TYPE}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
-        importantForAutofill="no"
-      />
+      <Card>
+        <TextField
+          control={form.control}
+          name="phrase"
+          label={t('wallet.phrase.title')}
+          hint={
+            wordCount === 0
+              ? t('wallet.import.phraseHint')
+              : t('wallet.import.wordCount', { count: wordCount })
+          }
+          rules={{ validate: validatePhrase }}
+          multiline
+          keyboardType={KEYBOARD_TYPE}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          spellCheck={false}
+          importantForAutofill="no"
+        />
+      </Card>
       <Notice tone="error" message={submitError} />
       <Notice
         icon="lock-closed-outline"

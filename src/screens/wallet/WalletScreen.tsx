@@ -9,7 +9,7 @@ import {
   Screen,
 } from '../../components/common';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOfflineReason } from '../../hooks/useIsOffline';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWalletAccess } from '../../hooks/useWalletAccess';
 import type { RootScreenProps } from '../../navigation/types';
@@ -22,8 +22,8 @@ import { WalletSetup } from './WalletSetup';
 export function WalletScreen({ navigation }: RootScreenProps<'Wallet'>) {
   const { t } = useTranslation();
   const { id: userId } = useCurrentUser();
-  const isOffline = useIsOffline();
-  const { walletQuery, wallet, access, hasKey } = useWalletAccess();
+  const offlineReason = useOfflineReason();
+  const { walletQuery, wallet, hasKey } = useWalletAccess();
   const storedKeyIds = useStoredKeyIds();
   const [isRemovalSheetOpen, setIsRemovalSheetOpen] = useState(false);
 
@@ -31,13 +31,7 @@ export function WalletScreen({ navigation }: RootScreenProps<'Wallet'>) {
     <Screen title={t('wallet.title')} onRefresh={walletQuery.refetch}>
       <OfflineNotice fetchedAt={walletQuery.fulfilledTimeStamp} />
       <QueryContent query={walletQuery}>
-        {() =>
-          wallet ? (
-            <WalletBalances wallet={wallet} access={access} />
-          ) : (
-            <WalletSetup />
-          )
-        }
+        {() => (wallet ? <WalletBalances wallet={wallet} /> : <WalletSetup />)}
       </QueryContent>
       {/* Outside the query, so that a phrase can be exported while the server is unreachable. */}
       <MenuGroup>
@@ -57,9 +51,7 @@ export function WalletScreen({ navigation }: RootScreenProps<'Wallet'>) {
             icon="trash-outline"
             title={t('wallet.remove.action')}
             isDestructive
-            disabledReason={
-              isOffline ? t('common.disabledReason.offline') : null
-            }
+            disabledReason={offlineReason}
             onPress={() => setIsRemovalSheetOpen(true)}
           />
         </MenuGroup>

@@ -4,21 +4,9 @@ import type { RootScreenProps } from '../../navigation/types';
 import {
   useGetWalletQuery,
   useListAssetsQuery,
-  type WalletDetails,
 } from '../../store/api/generated';
-import { compareAmounts, isZeroAmount } from '../../utils/amounts';
+import { listFundedAccounts } from '../../utils/walletBalance';
 import { SendForm } from './SendForm';
-
-function findMostValuableAssetId({
-  assets,
-}: WalletDetails): string | undefined {
-  return assets
-    .filter(({ balance }) => !isZeroAmount(balance))
-    .sort((left, right) =>
-      compareAmounts(right.value ?? '0', left.value ?? '0'),
-    )
-    .at(0)?.asset.id;
-}
 
 export function WalletSendScreen({
   navigation,
@@ -29,7 +17,8 @@ export function WalletSendScreen({
   const assetsQuery = useListAssetsQuery();
   const wallet = walletQuery.currentData?.wallet;
   const initialAssetId =
-    wallet && (route.params?.assetId ?? findMostValuableAssetId(wallet));
+    wallet &&
+    (route.params?.assetId ?? listFundedAccounts(wallet).at(0)?.asset.id);
 
   if (wallet && initialAssetId && assetsQuery.currentData) {
     return (

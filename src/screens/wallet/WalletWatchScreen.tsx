@@ -2,6 +2,7 @@ import { useForm } from 'react-hook-form';
 
 import {
   Button,
+  Card,
   DiscardChangesGuard,
   Notice,
   Screen,
@@ -46,17 +47,19 @@ export function WalletWatchScreen({
         />
       }
     >
-      <AddressField
-        control={form.control}
-        name="address"
-        label={t('wallet.address')}
-        onImportText={(text) =>
-          form.setValue('address', text, {
-            shouldDirty: true,
-            shouldValidate: true,
-          })
-        }
-      />
+      <Card>
+        <AddressField
+          control={form.control}
+          name="address"
+          label={t('wallet.address')}
+          onImportText={(text) =>
+            form.setValue('address', text, {
+              shouldDirty: true,
+              shouldValidate: true,
+            })
+          }
+        />
+      </Card>
       <Notice tone="error" message={submitError} />
       <Notice icon="eye-outline" message={t('wallet.watch.notice')} />
       <DiscardChangesGuard hasChanges={isDirty && !isSubmitting} />
