@@ -35,9 +35,8 @@ module.exports = defineConfig([
               name: 'react-native-paper',
               allowImportNames: [
                 'ActivityIndicator',
+                'DefaultTheme',
                 'Divider',
-                'MD3DarkTheme',
-                'MD3LightTheme',
                 'ProgressBar',
                 'Switch',
                 'Text',
@@ -48,6 +47,11 @@ module.exports = defineConfig([
               ],
               message:
                 'Other Paper components bundle a second icon font. Use src/components/common.',
+            },
+            {
+              name: 'date-fns',
+              message:
+                'The package index bundles every function. Import date-fns/NAME.',
             },
             {
               name: '@expo/vector-icons',

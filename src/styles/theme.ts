@@ -1,9 +1,5 @@
 import { Platform } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
@@ -92,18 +88,20 @@ const fonts = {
   labelSmall: createFont(fontFamilies.semiBold, 11, 16),
 };
 
-function createTheme(baseTheme: typeof MD3LightTheme, palette: Palette) {
+function createTheme(palette: Palette, { isDark }: { isDark: boolean }) {
   const { background, surface, text, primary, onPrimary } = palette;
   return {
-    ...baseTheme,
+    // Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it bundles all of Paper.
+    ...DefaultTheme,
+    dark: isDark,
     fonts,
     shadows: {
-      card: `0 4px 12px rgba(0, 0, 0, ${baseTheme.dark ? 0.25 : 0.06})`,
-      raised: `0 3px 8px rgba(0, 0, 0, ${baseTheme.dark ? 0.4 : 0.14})`,
-      floating: `0 6px 20px rgba(0, 0, 0, ${baseTheme.dark ? 0.5 : 0.18})`,
+      card: `0 4px 12px rgba(0, 0, 0, ${isDark ? 0.25 : 0.06})`,
+      raised: `0 3px 8px rgba(0, 0, 0, ${isDark ? 0.4 : 0.14})`,
+      floating: `0 6px 20px rgba(0, 0, 0, ${isDark ? 0.5 : 0.18})`,
     },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onGradient: '#FFFFFF',
       // Scanners need dark modules on a light background in both color schemes.
@@ -145,8 +143,8 @@ function createTheme(baseTheme: typeof MD3LightTheme, palette: Palette) {
   };
 }
 
-export const lightTheme = createTheme(MD3LightTheme, lightPalette);
-export const darkTheme = createTheme(MD3DarkTheme, darkPalette);
+export const lightTheme = createTheme(lightPalette, { isDark: false });
+export const darkTheme = createTheme(darkPalette, { isDark: true });
 
 export type AppTheme = typeof lightTheme;
 
