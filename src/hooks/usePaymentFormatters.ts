@@ -1,4 +1,5 @@
-import { differenceInMinutes, isToday } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isToday } from 'date-fns/isToday';
 import { minutesInHour } from 'date-fns/constants';
 
 import { roundAmountUp } from '../utils/amounts';
