@@ -27,7 +27,9 @@ def import_suppliers(user_id: UUID, content: bytes) -> SupplierImportResult:
 def match_row(matcher: SupplierMatcher, row: CsvRow) -> ImportedSupplier:
     recipient = {field: row.values[field] for field in RecipientFields.model_fields}
     import_errors = {
-        field: code for field, code in row.errors.items() if field in recipient
+        field: code
+        for field, code in row.errors.items()
+        if field in recipient or code == "extra_cells"
     }
     item = ImportedSupplier(
         row_number=row.row_number,

@@ -36,6 +36,16 @@ def test_import_saves_the_valid_rows(member):
     ]
 
 
+def test_row_with_more_cells_than_columns_is_not_saved(member):
+    content = f"iban,country,currency,amount,name\n{OTHER_IBAN},NL,EUR,,Dijk, Zoon BV"
+
+    (item,) = upload_file(member.client, content.encode(), "/suppliers/import").json[
+        "items"
+    ]
+
+    assert [error["code"] for error in item["errors"]] == ["extra_cells"]
+
+
 def test_repeated_import_adds_nothing(member, supplier):
     row = SEPA_ROW | {"name": "LINDEN  textiles", "iban": "de89 3704 0044 0532 0130 00"}
 
