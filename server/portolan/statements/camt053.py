@@ -176,8 +176,8 @@ def add_exchange(details: Element, exchange: Exchange, rate: Decimal) -> None:
     if ":" in exchange.from_asset + exchange.to_asset:
         return
     amount = add_element(details, "AmtDtls/InstdAmt")
-    add_element(amount, "Amt", format_decimal(exchange.amount_out)).set(
-        "Ccy", exchange.to_asset
+    add_element(amount, "Amt", format_decimal(exchange.other_amount)).set(
+        "Ccy", exchange.other_asset
     )
     terms = add_element(amount, "CcyXchg")
     add_element(terms, "SrcCcy", exchange.from_asset)

@@ -4,7 +4,6 @@ from decimal import Decimal
 
 from portolan.ledger.models import EntryType
 from portolan.statements.rows import StatementRow
-from portolan.transactions.models import TransactionKind
 
 KIND_LABELS = {
     "incoming": "Incoming transfer",
@@ -47,18 +46,15 @@ def describe_row(row: StatementRow) -> str:
     exchange = row.exchange
     if exchange is None:
         return describe_kind(row)
-    if row.currency == exchange.from_asset:
-        amount, asset_id = exchange.amount_out, exchange.to_asset
-        is_shares = row.kind == TransactionKind.VAULT_DEPOSIT
+    share_assets = {
+        "vault_deposit": exchange.to_asset,
+        "vault_withdraw": exchange.from_asset,
+    }
+    if exchange.other_asset == share_assets.get(row.kind):
+        other_side = f"{format_number(exchange.other_amount)} shares"
     else:
-        amount, asset_id = exchange.amount_in, exchange.from_asset
-        is_shares = row.kind == TransactionKind.VAULT_WITHDRAW
-    text = (
-        f"{format_number(amount)} shares"
-        if is_shares
-        else format_money(amount, asset_id)
-    )
-    return f"{describe_kind(row)} ({text})"
+        other_side = format_money(exchange.other_amount, exchange.other_asset)
+    return f"{describe_kind(row)} ({other_side})"
 
 
 def join_parts(separator: str, *parts: str | None) -> str:

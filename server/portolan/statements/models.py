@@ -11,8 +11,8 @@ from portolan.statements.file_names import build_file_name
 
 
 class StatementFormat(StrEnum):
-    CSV = auto()
     PDF = auto()
+    CSV = auto()
     XERO = auto()
     QUICKBOOKS = auto()
     CAMT053 = auto()

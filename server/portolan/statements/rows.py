@@ -72,10 +72,11 @@ class PeriodSummary:
 
 @dataclass(frozen=True)
 class Exchange:
-    amount_in: Decimal
     from_asset: str
-    amount_out: Decimal
     to_asset: str
+    other_asset: str
+    """Whichever of the two is not the statement's asset."""
+    other_amount: Decimal
 
 
 @dataclass(frozen=True)
@@ -173,6 +174,7 @@ def build_row(entries: Sequence[Entry]) -> StatementRow:
 def build_exchange(entry: Entry) -> Exchange | None:
     if entry.currency == entry.currency_out or entry.type is EntryType.NETWORK_FEE:
         return None
-    return Exchange(
-        entry.amount_in, entry.currency, entry.amount_out, entry.currency_out
-    )
+    assets = entry.currency, entry.currency_out
+    if entry.asset_id == entry.currency:
+        return Exchange(*assets, entry.currency_out, entry.amount_out)
+    return Exchange(*assets, entry.currency, entry.amount_in)

@@ -44,16 +44,15 @@ def list_formats(account: LedgerAccount) -> list[StatementFormat]:
 
 
 def list_statement_accounts(user_id: UUID) -> StatementAccountList:
-    """Return fiat accounts, and the wallet assets and vault positions that have entries."""
+    """Return the open accounts and the closed ones that have entries, fiat first."""
+    is_closed = LedgerAccount.status == AccountStatus.CLOSED
+    is_unused = LedgerAccount.last_booking_date.is_(None)
     accounts = db.session.scalars(
         select(LedgerAccount)
-        .where(
-            LedgerAccount.user_id == user_id,
-            (LedgerAccount.kind == AccountKind.FIAT)
-            | LedgerAccount.last_booking_date.is_not(None),
-        )
+        .where(LedgerAccount.user_id == user_id, ~(is_closed & is_unused))
         .order_by(
-            LedgerAccount.status == AccountStatus.CLOSED,
+            is_closed,
+            is_unused & (LedgerAccount.kind != AccountKind.FIAT),
             LedgerAccount.kind,
             LedgerAccount.asset_id,
             LedgerAccount.created_at.desc(),

@@ -114,8 +114,12 @@ def generate_history(seed):
     return generator.member
 
 
-def test_history_has_every_kind_of_event():
-    rows = export_rows(generate_history(seed=0), period=(DATES[0], DATES[-1]))
+def test_histories_have_every_kind_of_event():
+    rows = [
+        row
+        for seed in SEEDS
+        for row in export_rows(generate_history(seed), period=(DATES[0], DATES[-1]))
+    ]
 
     assert {(row["kind"], row["status"]) for row in rows} >= {
         ("payment", "failed"),

@@ -2,7 +2,7 @@ from typing import BinaryIO
 
 from reportlab.lib.pagesizes import A4, landscape
 
-from portolan.ledger.models import AccountKind
+from portolan.ledger.models import AccountKind, EntryType
 from portolan.statements.content import StatementContent
 from portolan.statements.descriptions import describe_row, format_number, join_parts
 from portolan.statements.pdf import styles
@@ -18,12 +18,12 @@ from portolan.transactions.models import TransactionStatus
 
 DATE_WIDTH = 56
 FIAT_NUMBER_WIDTHS = {"Rate": 62, "Amount": 58, "Fee": 38, "Total": 58, "Balance": 62}
-# On a landscape page, these hold 18 fraction digits without shrinking.
+# On a landscape page, these hold 18 fraction digits and leave one line for an address.
 CRYPTO_NUMBER_WIDTHS = {
-    "Rate": 80,
-    "Amount": 112,
+    "Rate": 72,
+    "Amount": 107,
     "Fee": 100,
-    "Total": 112,
+    "Total": 107,
     "Balance": 112,
 }
 
@@ -108,9 +108,7 @@ def build_details_cell(row: StatementRow, min_decimals: int) -> Cell:
     caption = join_parts(
         " · ",
         description if row.counterparty_name else None,
-        None
-        if row.status is TransactionStatus.COMPLETED
-        else describe_status(row.status),
+        describe_status(row),
         row.reference,
         f"Conversion cost {format_number(row.conversion_cost, min_decimals)}"
         if has_cost
@@ -122,5 +120,11 @@ def build_details_cell(row: StatementRow, min_decimals: int) -> Cell:
     ]
 
 
-def describe_status(status: TransactionStatus) -> str:
-    return status.replace("_", " ").capitalize()
+def describe_status(row: StatementRow) -> str | None:
+    # Beside a reversal, "Failed" would read as if the reversal had failed.
+    if (
+        row.status is TransactionStatus.COMPLETED
+        or row.entry_type is EntryType.REVERSAL
+    ):
+        return None
+    return row.status.replace("_", " ").capitalize()
