@@ -1,6 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 
 import {
+  Card,
   DateField,
   SelectField,
   type IconName,
@@ -55,7 +56,7 @@ export function StatementFields({
   }));
 
   return (
-    <>
+    <Card>
       <SelectField
         control={control}
         name="accountId"
@@ -98,6 +99,6 @@ export function StatementFields({
         label={t('statements.format.label')}
         options={formatOptions}
       />
-    </>
+    </Card>
   );
 }

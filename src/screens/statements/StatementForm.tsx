@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button, Notice, Screen } from '../../components/common';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useOfflineReason } from '../../hooks/useIsOffline';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { StatementAccountOption } from '../../store/api/generated';
 import { StatementFields } from './StatementFields';
@@ -21,7 +21,7 @@ export function StatementForm({
   children,
 }: StatementFormProps) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
+  const offlineReason = useOfflineReason();
   const { statement, isExporting, submitError, submitForm, ...fieldProps } =
     useStatementForm(accounts, initialAccountId);
 
@@ -43,9 +43,7 @@ export function StatementForm({
           <Button
             label={t('statements.create')}
             isLoading={isExporting}
-            disabledReason={
-              isOffline ? t('common.disabledReason.offline') : null
-            }
+            disabledReason={offlineReason}
             onPress={submitForm}
           />
         </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   AppText,
   Button,
+  Card,
   Notice,
   QueryContent,
   SectionTitle,
@@ -30,9 +31,11 @@ export function StatementHistory() {
               <StatementRow key={statement.id} statement={statement} />
             ))
           ) : (
-            <AppText tone="textSecondary">
-              {t('statements.history.empty')}
-            </AppText>
+            <Card>
+              <AppText tone="textSecondary">
+                {t('statements.history.empty')}
+              </AppText>
+            </Card>
           )
         }
       </QueryContent>

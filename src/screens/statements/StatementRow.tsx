@@ -50,7 +50,7 @@ export function StatementRow({ statement }: StatementRowProps) {
           icon={
             statement.format === 'pdf'
               ? 'document-text-outline'
-              : 'grid-outline'
+              : 'calculator-outline'
           }
         />
       }
