@@ -19,6 +19,36 @@ const baseConfig: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  // Android words its own permission prompts.
+  locales: {
+    en: {
+      ios: {
+        NSCameraUsageDescription: CAMERA_USAGE,
+        NSPhotoLibraryUsageDescription: PHOTOS_USAGE,
+        NSFaceIDUsageDescription: FACE_ID_USAGE,
+      },
+    },
+    de: {
+      ios: {
+        NSCameraUsageDescription:
+          'Portolan nutzt die Kamera, um Ihren Ausweis zu fotografieren und QR-Codes für Zahlungen zu scannen.',
+        NSPhotoLibraryUsageDescription:
+          'Portolan nutzt das gewählte Foto, um Ihre Identität zu verifizieren.',
+        NSFaceIDUsageDescription:
+          'Portolan nutzt Face ID, um die App zu entsperren und Zahlungen zu bestätigen.',
+      },
+    },
+    es: {
+      ios: {
+        NSCameraUsageDescription:
+          'Portolan usa la cámara para fotografiar tu documento de identidad y escanear códigos QR de pago.',
+        NSPhotoLibraryUsageDescription:
+          'Portolan usa la foto que elijas para verificar tu identidad.',
+        NSFaceIDUsageDescription:
+          'Portolan usa Face ID para desbloquear la app y confirmar pagos.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',

@@ -72,10 +72,15 @@ function formatCurrencyName(currency: string, t: Translate): string {
   return isTranslationKey(key) ? t(key) : currency;
 }
 
+// Each currency has a whole title, because languages inflect its name there ("Cuenta en euros").
 function formatAccountName(assetId: string, t: Translate): string {
-  return isFiatAsset(assetId)
-    ? t('account.fiatTitle', { currency: formatCurrencyName(assetId, t) })
-    : formatAssetLabel(assetId, t);
+  if (!isFiatAsset(assetId)) {
+    return formatAssetLabel(assetId, t);
+  }
+  const key = `account.fiatTitles.${assetId}`;
+  return isTranslationKey(key)
+    ? t(key)
+    : t('account.fiatTitle', { currency: assetId });
 }
 
 /** Returns formatting functions bound to the current language and region. */
@@ -113,6 +118,11 @@ export function useFormatters() {
       formatAccountName: (assetId: string) => formatAccountName(assetId, t),
       formatCountryName: (countryCode: string) =>
         getCountryName(countryCode, language),
+      formatCountryList: (countryCodes: string[]) =>
+        countryCodes
+          .map((countryCode) => getCountryName(countryCode, language))
+          .sort(new Intl.Collator(language).compare)
+          .join(', '),
       getDisplaySymbol: (assetId: string) =>
         getDisplaySymbol(assetId, regionalFormat),
     }),

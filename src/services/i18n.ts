@@ -1,11 +1,7 @@
 import { I18n } from 'i18n-js';
 
-import { en } from '../locales/en';
-
-/** The shape that every language must have. */
-export type Translations = typeof en;
-
-const translations = { en } satisfies Record<string, Translations>;
+import { translations } from '../locales';
+import type { Translations } from '../locales/en';
 
 export type Language = keyof typeof translations;
 export type LanguagePreference = Language | 'system';

@@ -159,5 +159,11 @@ export function formatCompactAmount(
 /** Formats `ratio` ("0.05") as a rounded percentage ("5.00%"). */
 export function formatPercent(ratio: string, format: RegionalFormat): string {
   const percentage = (Number(ratio) * 100).toFixed(2);
-  return `${formatDecimal(percentage, format, { minDecimals: 2 })}%`;
+  const sample = new Intl.NumberFormat(format.localeTag, {
+    style: 'percent',
+  }).format(0);
+  return normalizeSpaces(sample).replace(
+    '0',
+    formatDecimal(percentage, format, { minDecimals: 2 }),
+  );
 }

@@ -1,6 +1,17 @@
 export const account = {
   title: 'Account',
   fiatTitle: '{{currency}} account',
+  fiatTitles: {
+    AUD: 'Australian dollar account',
+    CAD: 'Canadian dollar account',
+    CHF: 'Swiss franc account',
+    CNY: 'Chinese yuan account',
+    EUR: 'Euro account',
+    GBP: 'British pound account',
+    HKD: 'Hong Kong dollar account',
+    JPY: 'Japanese yen account',
+    USD: 'US dollar account',
+  },
   balance: 'Available balance',
   hideBalances: 'Hide balances',
   showBalances: 'Show balances',

@@ -16,19 +16,22 @@ export const errors = {
     'Sign-in is suspended for this account. Contact the team that invited you.',
   device_not_verified: 'Confirm this device with an emailed code to continue.',
   kyc_already_submitted: 'We already have your details.',
-  request_entity_too_large: 'This file is too large.',
+  request_entity_too_large: 'This file is too large. Choose a smaller one.',
   verification_required: 'You can do this once your identity is verified.',
   capability_missing:
     'This isn’t enabled for your account. Choose another way, or ask the team that invited you.',
-  asset_disabled: 'This asset isn’t available in your country.',
+  asset_disabled:
+    'This asset isn’t available in your country. Choose another one.',
   security_hold:
     'For your security, you can pay new or edited recipients from {{endsAt}}.',
-  account_missing: 'You don’t have an open account for this currency.',
+  account_missing:
+    'You don’t have an open account for this currency. Choose another one.',
   account_frozen:
     'This account is frozen, so money can’t leave it. Contact the team that invited you.',
   insufficient_funds:
     'You need {{missingAmount}} more to cover this, fees included.',
-  amount_too_small: 'This amount is too small to send after fees.',
+  amount_too_small:
+    'This amount is too small to send after fees. Enter a larger one.',
   limit_exceeded_per_transaction:
     'This is over your limit of {{limit}} per payment.',
   limit_exceeded_daily:
@@ -42,7 +45,8 @@ export const errors = {
     'We don’t have a current rate for this. Please try again shortly.',
   partner_unavailable:
     'Our payment partner isn’t responding. Please try again shortly.',
-  partner_rejected: 'Our payment partner can’t make this transfer.',
+  partner_rejected:
+    'Our payment partner can’t make this transfer. Check the details, or choose another way.',
   status_conflict: 'This has changed in the meantime. Check its status.',
   csv_too_large:
     'This file is larger than {{maxMegabytes}} MB. Split it into smaller files.',

@@ -32,8 +32,12 @@ export const fieldErrors = {
   photo_too_large: 'This photo is too large. Take or choose another one.',
   account_number_invalid: 'Enter 4 to 34 letters or digits.',
   conflicts_with_iban: 'Give an IBAN or an account number, not both.',
-  country_invalid: 'We don’t recognize this country.',
-  currency_unsupported: 'This currency isn’t supported.',
+  country_invalid:
+    'We don’t recognize this country. Use its two-letter code, such as DE.',
+  currency_invalid: 'Choose a currency from the list.',
+  time_zone_invalid:
+    'We don’t recognize your phone’s time zone. Check its date and time settings.',
+  currency_unsupported: 'This currency isn’t supported. Choose another one.',
   stablecoin_mismatch: 'There’s no matching stablecoin for this currency.',
   stablecoin_not_on_network: 'This stablecoin isn’t available on that network.',
   amount_ambiguous:

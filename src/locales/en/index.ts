@@ -1,51 +1,54 @@
 import { account } from './account';
-import { batches } from './batches';
-import { csvImport } from './csvImport';
-import { transactions } from './transactions';
 import { activity } from './activity';
-import { home } from './home';
-import { menu } from './menu';
-import { receive } from './receive';
+import { auth } from './auth';
+import { batches } from './batches';
 import { common } from './common';
+import { convert } from './convert';
+import { csvImport } from './csvImport';
+import { device } from './device';
 import { errors } from './errors';
 import { fieldErrors } from './fieldErrors';
-import { device } from './device';
-import { auth } from './auth';
+import { home } from './home';
 import { legal } from './legal';
-import { convert } from './convert';
+import { menu } from './menu';
 import { pay } from './pay';
 import { paymentStatus } from './paymentStatus';
+import { receive } from './receive';
 import { review } from './review';
 import { settings } from './settings';
 import { statements } from './statements';
 import { suppliers } from './suppliers';
-import { verification } from './verification';
+import { transactions } from './transactions';
 import { vaults } from './vaults';
+import { verification } from './verification';
 import { wallet } from './wallet';
 
 export const en = {
   account,
-  transactions,
   activity,
-  home,
-  menu,
-  receive,
+  auth,
+  batches,
   common,
+  convert,
+  csvImport,
+  device,
   errors,
   fieldErrors,
-  device,
-  auth,
+  home,
   legal,
-  verification,
-  settings,
-  convert,
+  menu,
   pay,
   paymentStatus,
+  receive,
   review,
+  settings,
   statements,
   suppliers,
-  csvImport,
-  batches,
-  wallet,
+  transactions,
   vaults,
+  verification,
+  wallet,
 };
+
+/** The shape that every language must have. */
+export type Translations = typeof en;

@@ -53,7 +53,7 @@ export const settings = {
     lastActive: 'Active {{time}}',
     firstSignIn: 'First signed in {{date}}',
     unconfirmed: 'Not confirmed',
-    hint: 'Don’t recognise a device? Sign it out, then change your password.',
+    hint: 'Don’t recognize a device? Sign it out, then change your password.',
     confirmHint:
       'This device can’t move money until you confirm it with an emailed code.',
     showMore: 'Show more devices',
@@ -83,7 +83,7 @@ export const settings = {
       },
       erased: {
         title: 'What we delete',
-        text: 'Your login, identity details, ID photo, suppliers and statement files. Your accounts close, so download the statements you need.',
+        text: 'Your sign-in, identity details, ID photo, suppliers and statement files. Your accounts close, so download the statements you need.',
       },
       retained: {
         title: 'What we keep',

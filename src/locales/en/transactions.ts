@@ -45,17 +45,24 @@ export const transactions = {
       'The recipient’s bank couldn’t find the account. Check the details with them.',
     address_invalid:
       'The wallet address wasn’t accepted. Check it before you try again.',
+    amount_invalid: 'Our partner didn’t accept the amount. Try another one.',
+    amount_mismatch:
+      'Our partner didn’t accept the quoted amount. Start again to get a new quote.',
+    asset_not_supported:
+      'Our partner doesn’t support this currency. Choose another one.',
     beneficiary_bank_rejected:
       'The recipient’s bank refused the payment. Check the details with them.',
     beneficiary_incomplete:
       'The recipient’s details are incomplete. Edit the supplier and try again.',
     beneficiary_name_invalid:
       'The bank didn’t accept the recipient’s name. Edit the supplier and try again.',
-    conversion_failed: 'Our partner couldn’t complete the conversion.',
+    conversion_failed:
+      'Our partner couldn’t complete the conversion. Try again later.',
     currency_mismatch: 'The receiving account doesn’t accept this currency.',
     deposit_excessive: 'Our partner received more than the quoted amount.',
     deposit_late: 'The money reached our partner after the rate had expired.',
     deposit_short: 'Our partner received less than the quoted amount.',
+    fee_mismatch: 'Our partner’s fee changed. Start again to get a new quote.',
     funding_expired:
       'It wasn’t signed in time. Start again to get a new quote.',
     insufficient_funds:
@@ -65,6 +72,8 @@ export const transactions = {
       'The bank didn’t accept the reference. Try again with a simpler one.',
     price_expired:
       'The rate expired before our partner could accept it. Start again to get a new quote.',
+    price_unknown:
+      'Our partner no longer offers this rate. Start again to get a new quote.',
     replaced: 'Another transaction from your wallet took its place.',
     reverted: 'The network rejected it. Only the network fee was spent.',
     transfer_missing:
@@ -89,7 +98,6 @@ export const transactions = {
     recipient: 'To',
     sender: 'From',
     method: 'Sent by',
-    network: 'Network',
     reference: 'Reference',
     charges: 'Other banks’ charges',
     chargeOptions: {

@@ -28,7 +28,7 @@ interface CapabilityProps {
 
 function SendingLimits({ capability }: CapabilityProps) {
   const { t } = useTranslation();
-  const { formatAmount, formatCountryName } = useFormatters();
+  const { formatAmount, formatCountryList } = useFormatters();
   const { currency, corridors, perTxLimit, dailyLimit, remainingDailyLimit } =
     capability;
 
@@ -51,9 +51,7 @@ function SendingLimits({ capability }: CapabilityProps) {
           <AppText tone="textSecondary">
             {t('settings.capabilities.corridors')}
           </AppText>
-          <AppText>
-            {corridors.map(formatCountryName).sort().join(', ')}
-          </AppText>
+          <AppText>{formatCountryList(corridors)}</AppText>
         </View>
       )}
     </>

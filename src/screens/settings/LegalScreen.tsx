@@ -7,7 +7,7 @@ import {
   Screen,
 } from '../../components/common';
 import { useTranslation } from '../../hooks/useTranslation';
-import type { Translations } from '../../services/i18n';
+import type { Translations } from '../../locales/en';
 
 const NOTICES: {
   name: keyof Translations['legal']['notices'];

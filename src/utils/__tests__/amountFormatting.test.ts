@@ -41,8 +41,8 @@ describe('formatAmount', () => {
 });
 
 describe('formatPercent', () => {
-  it('formats a ratio with the regional separator', () => {
-    expect(formatPercent('0.049999', GERMAN)).toBe('5,00%');
+  it('formats a ratio with the regional separator and spacing', () => {
+    expect(formatPercent('0.049999', GERMAN)).toBe('5,00\u00A0%');
   });
 });
 

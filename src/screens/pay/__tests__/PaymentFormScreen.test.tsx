@@ -32,8 +32,8 @@ const LOCALES = {
   ],
   german: [
     {
-      languageTag: 'de-DE',
-      languageCode: 'de',
+      languageTag: 'en-DE',
+      languageCode: 'en',
       regionCode: 'DE',
       decimalSeparator: ',',
       digitGroupingSeparator: '.',

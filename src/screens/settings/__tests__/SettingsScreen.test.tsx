@@ -123,6 +123,17 @@ test('stores the chosen language', async () => {
   expect(store.getState().preferences.language).toBe('en');
 });
 
+test.each([
+  [/Deutsch/, 'Einstellungen'],
+  [/Español/, 'Ajustes'],
+])('translates the screen when %s is chosen', async (option, title) => {
+  await renderSettings();
+
+  await selectOption(/Language/, option);
+
+  expect(screen.getByText(title)).toBeVisible();
+});
+
 test('shows when a security hold ends', async () => {
   await renderSettings({ user: { holdEndsAt: '2099-03-03T12:00:00Z' } });
 
