@@ -59,7 +59,7 @@ def run_stack(settings: StackSettings, *, has_sample_members: bool) -> Iterator[
     check_free_ports(settings)
     is_new = not stack_data.has_complete_data(settings)
     if is_new:
-        print("Creating and seeding the database...", flush=True)
+        print("Creating and seeding the database. This can take a minute.", flush=True)
         stack_data.create_empty_data(settings)
 
     server_settings = settings.create_server_settings()
