@@ -16,6 +16,8 @@ from portolan.auth.schemas import DeviceFields
 from portolan.auth.sessions import start_session
 from portolan.auth.tokens import TokenPair
 from portolan.core.database import db
+from portolan.suppliers.models import Supplier
+from portolan.suppliers.service import select_suppliers
 from portolan.users.models import KycStatus, User, UserType
 
 DEVICE_SECRET = "example-device-secret"
@@ -84,8 +86,10 @@ class ApiMember:
 
     @cached_property
     def supplier_id(self) -> str:
-        """A SEPA supplier, created on first use."""
-        return self.create_supplier()
+        """The oldest EUR supplier, which is created if the member has none."""
+        query = select_suppliers(self.user.id).filter_by(currency="EUR")
+        supplier = db.session.scalar(query.order_by(Supplier.created_at).limit(1))
+        return str(supplier.id) if supplier else self.create_supplier()
 
     def create_supplier(self) -> str:
         return str(self.post_json("/suppliers", SUPPLIER_BODY)["id"])
