@@ -1,7 +1,7 @@
 import type { Translations } from '../en';
 
 export const convert: Translations['convert'] = {
-  title: 'Umtauschen',
+  title: 'Tauschen',
   from: 'Von',
   to: 'In',
   swap: 'Währungen vertauschen',

@@ -68,7 +68,8 @@ export const errors: Translations['errors'] = {
     'Die Datei braucht diese Spalten: {{columns}}. Die Vorlage zeigt den Aufbau.',
   csv_column_duplicate:
     'Die Datei enthält die Spalte „{{column}}“ mehrfach. Behalten Sie nur eine.',
-  csv_empty: 'Diese Datei hat keine Zeilen unter der Kopfzeile.',
+  csv_empty:
+    'Diese Datei hat keine Zeilen unter der Kopfzeile. Ergänzen Sie mindestens eine.',
   csv_too_many_rows:
     'Diese Datei hat mehr als {{maxRowCount}} Zeilen. Teilen Sie sie in kleinere Dateien auf.',
   wallet_key_unavailable:

@@ -43,14 +43,17 @@ export const fieldErrors: Translations['fieldErrors'] = {
     'Wir erkennen die Zeitzone Ihres Geräts nicht. Prüfen Sie die Einstellungen für Datum und Uhrzeit.',
   currency_unsupported:
     'Diese Währung wird nicht unterstützt. Wählen Sie eine andere.',
-  stablecoin_mismatch: 'Für diese Währung gibt es keinen passenden Stablecoin.',
+  stablecoin_mismatch:
+    'Für diese Währung gibt es keinen passenden Stablecoin. Wählen Sie eine andere Währung.',
   stablecoin_not_on_network:
-    'Dieser Stablecoin ist in diesem Netzwerk nicht verfügbar.',
+    'Dieser Stablecoin ist in diesem Netzwerk nicht verfügbar. Wählen Sie ein anderes Netzwerk.',
   amount_ambiguous:
     'Der Betrag ist nicht eindeutig. Schreiben Sie ihn mit zwei Nachkommastellen, z. B. 1234,00.',
-  amount_negative: 'Eine Zahlung darf nicht negativ sein.',
+  amount_negative:
+    'Eine Zahlung darf nicht negativ sein. Geben Sie einen Betrag über null ein.',
   amount_invalid: 'Geben Sie den Betrag als Zahl ein.',
-  amount_currency_mismatch: 'Das Symbol am Betrag passt nicht zur Währung.',
+  amount_currency_mismatch:
+    'Das Symbol am Betrag passt nicht zur Währung. Korrigieren Sie eines von beiden.',
   scientific_notation:
     'Ihr Tabellenprogramm hat diese Zahl gekürzt, daher fehlen Ziffern. Geben Sie sie vollständig ein.',
   extra_cells:
@@ -60,14 +63,14 @@ export const fieldErrors: Translations['fieldErrors'] = {
   address_checksum:
     'Diese Adresse enthält einen Tippfehler. Kopieren Sie sie erneut vom Empfänger.',
   network_unsupported:
-    'Diese Adresse gehört zu einem Netzwerk, das Portolan nicht unterstützt.',
+    'Diese Adresse gehört zu einem Netzwerk, das Portolan nicht unterstützt. Bitten Sie um eine Adresse in einem unterstützten Netzwerk.',
   address_is_contract:
     'Das ist der Smart Contract eines Tokens, keine Wallet. Was Sie dorthin senden, wäre verloren.',
   address_is_own: 'Das ist Ihre eigene Wallet-Adresse.',
   payment_uri_invalid:
     'Wir können diese Zahlungsanfrage nicht lesen. Bitten Sie um die reine Adresse.',
   payment_uri_token_unsupported:
-    'Diese Anfrage gilt für einen Token, den Portolan nicht unterstützt.',
+    'Diese Anfrage gilt für einen Token, den Portolan nicht unterstützt. Vereinbaren Sie einen anderen.',
   differs_from_saved:
     'Das weicht vom gespeicherten Lieferanten ab. Wenn sich seine Daten wirklich geändert haben, bearbeiten Sie zuerst den Lieferanten.',
   supplier_unknown:

@@ -14,7 +14,7 @@ export const menu: Translations['menu'] = {
     title: 'Schnellzugriff',
     pay: { title: 'Lieferanten bezahlen', hint: 'Alle Gebühren vorab sehen' },
     receive: { title: 'Geld erhalten', hint: 'Kontodaten oder QR-Code teilen' },
-    convert: { title: 'Umtauschen', hint: 'Zwischen Ihren Guthaben umbuchen' },
+    convert: { title: 'Tauschen', hint: 'Zwischen Ihren Guthaben umbuchen' },
     send: { title: 'Aus der Wallet senden', hint: 'An eine Wallet-Adresse' },
     addSupplier: {
       title: 'Lieferanten anlegen',

@@ -14,7 +14,7 @@ export const pay: Translations['pay'] = {
   manageSuppliers: 'Verwalten',
   formTitle: 'Neue Zahlung',
   amount: 'Betrag',
-  amountSide: 'Welchen Betrag Sie eingeben',
+  amountSide: 'Fester Betrag',
   sides: { amountOut: 'Kommt an', amountIn: 'Sie zahlen' },
   feeHint: 'Etwaige Gebühren kommen hinzu.',
   available: '{{amount}} verfügbar',

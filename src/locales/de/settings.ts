@@ -3,7 +3,7 @@ import type { Translations } from '../en';
 export const settings: Translations['settings'] = {
   groups: { account: 'Konto', display: 'Anzeige', security: 'Sicherheit' },
   displayCurrency: 'Anzeigewährung',
-  systemDefault: 'Automatisch',
+  systemDefault: 'System',
   appearance: { title: 'Design', light: 'Hell', dark: 'Dunkel' },
   language: { title: 'Sprache', nativeName: 'Deutsch' },
   biometrics: {

@@ -5,7 +5,7 @@ export const statements: Translations['statements'] = {
   create: 'Auszug erstellen',
   account: {
     label: 'Konto',
-    kinds: { fiat: 'Zahlungskonto', wallet: 'Wallet', vault: 'Vault' },
+    kinds: { fiat: 'Währungskonto', wallet: 'Wallet', vault: 'Vault' },
     closed: 'Geschlossen',
   },
   period: {

@@ -3,9 +3,10 @@ import type { Translations } from '../en';
 export const suppliers: Translations['suppliers'] = {
   title: 'Lieferanten',
   search: 'Lieferanten suchen',
-  add: 'Neuer Lieferant',
+  add: 'Anlegen',
+  addTitle: 'Neuer Lieferant',
   addFirst: 'Lieferanten anlegen',
-  import: 'CSV importieren',
+  import: 'CSV-Import',
   edit: 'Lieferanten ändern',
   emptyTitle: 'Noch keine Lieferanten',
   emptyHint:

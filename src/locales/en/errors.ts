@@ -58,7 +58,7 @@ export const errors = {
     'The file needs these columns: {{columns}}. The template shows the layout.',
   csv_column_duplicate:
     'The file has more than one “{{column}}” column. Keep only one.',
-  csv_empty: 'This file has no rows below its header.',
+  csv_empty: 'This file has no rows below its header. Add at least one.',
   csv_too_many_rows:
     'This file has more than {{maxRowCount}} rows. Split it into smaller files.',
   wallet_key_unavailable:

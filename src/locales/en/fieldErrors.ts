@@ -38,13 +38,16 @@ export const fieldErrors = {
   time_zone_invalid:
     'We don’t recognize your phone’s time zone. Check its date and time settings.',
   currency_unsupported: 'This currency isn’t supported. Choose another one.',
-  stablecoin_mismatch: 'There’s no matching stablecoin for this currency.',
-  stablecoin_not_on_network: 'This stablecoin isn’t available on that network.',
+  stablecoin_mismatch:
+    'There’s no matching stablecoin for this currency. Choose another currency.',
+  stablecoin_not_on_network:
+    'This stablecoin isn’t available on that network. Choose another network.',
   amount_ambiguous:
     'This can be read in two ways. Write it with two decimals, such as 1234.00.',
-  amount_negative: 'A payment can’t be negative.',
+  amount_negative: 'A payment can’t be negative. Enter an amount above zero.',
   amount_invalid: 'Enter the amount as a number.',
-  amount_currency_mismatch: 'The amount’s symbol doesn’t match the currency.',
+  amount_currency_mismatch:
+    'The amount’s symbol doesn’t match the currency. Correct one of them.',
   scientific_notation:
     'Your spreadsheet shortened this number, so digits are lost. Enter it in full.',
   extra_cells:
@@ -53,14 +56,14 @@ export const fieldErrors = {
   address_checksum:
     'This address has a typo. Copy it again from the recipient.',
   network_unsupported:
-    'This address is for a network that Portolan doesn’t support.',
+    'This address is for a network that Portolan doesn’t support. Ask for one on a supported network.',
   address_is_contract:
     'This is a token’s contract, not a wallet. Anything sent to it would be lost.',
   address_is_own: 'This is your own wallet address.',
   payment_uri_invalid:
     'We can’t read this payment request. Ask for the plain address.',
   payment_uri_token_unsupported:
-    'This request is for a token that Portolan doesn’t support.',
+    'This request is for a token that Portolan doesn’t support. Ask to pay in another one.',
   differs_from_saved:
     'This differs from your saved supplier. If their details really changed, edit the supplier first.',
   supplier_unknown:

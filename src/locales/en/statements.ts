@@ -3,7 +3,7 @@ export const statements = {
   create: 'Create statement',
   account: {
     label: 'Account',
-    kinds: { fiat: 'Payment account', wallet: 'Wallet', vault: 'Vault' },
+    kinds: { fiat: 'Currency account', wallet: 'Wallet', vault: 'Vault' },
     closed: 'Closed',
   },
   period: {

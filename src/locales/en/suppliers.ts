@@ -2,6 +2,7 @@ export const suppliers = {
   title: 'Suppliers',
   search: 'Search suppliers',
   add: 'Add supplier',
+  addTitle: 'Add supplier',
   addFirst: 'Add your first supplier',
   import: 'Import CSV',
   edit: 'Edit supplier',

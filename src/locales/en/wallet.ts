@@ -1,7 +1,7 @@
 export const wallet = {
   title: 'Wallet',
   totalValue: 'Wallet value',
-  valueUnavailable: 'Price unavailable',
+  valueUnavailable: 'No price available',
   balancesAsOf: 'Balances as of {{time}}',
   balancesPending: 'Reading balances from the networks…',
   watchOnlyBadge: 'Watch-only',

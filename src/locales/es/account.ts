@@ -44,7 +44,7 @@ export const account: Translations['account'] = {
     statement: 'Extracto',
   },
   bankDetails: {
-    title: 'Datos de la cuenta',
+    title: 'Datos bancarios',
     holderName: 'Titular',
     iban: 'IBAN',
     bic: 'BIC',
@@ -54,7 +54,7 @@ export const account: Translations['account'] = {
     incomingRails: 'Recibe por',
     outgoingRails: 'Envía por',
     noRails: 'No habilitado',
-    share: 'Compartir datos',
+    share: 'Compartir',
     confirmation: 'Certificado de titularidad',
   },
   walletAddress: 'Dirección de billetera',

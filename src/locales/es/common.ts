@@ -62,7 +62,7 @@ export const common: Translations['common'] = {
     GBP: 'Libra esterlina',
     HKD: 'Dólar de Hong Kong',
     JPY: 'Yen japonés',
-    USD: 'Dólar de EE. UU.',
+    USD: 'Dólar EE.\u00A0UU.',
   },
   tabs: { home: 'Inicio', activity: 'Actividad', pay: 'Pagar', more: 'Más' },
   transactionStatus: {

@@ -60,7 +60,8 @@ export const errors: Translations['errors'] = {
     'El archivo necesita estas columnas: {{columns}}. La plantilla muestra el formato.',
   csv_column_duplicate:
     'El archivo tiene más de una columna «{{column}}». Deja solo una.',
-  csv_empty: 'Este archivo no tiene filas bajo el encabezado.',
+  csv_empty:
+    'Este archivo no tiene filas bajo el encabezado. Añade al menos una.',
   csv_too_many_rows:
     'Este archivo tiene más de {{maxRowCount}} filas. Divídelo en archivos más pequeños.',
   wallet_key_unavailable:

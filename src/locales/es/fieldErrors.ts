@@ -39,13 +39,17 @@ export const fieldErrors: Translations['fieldErrors'] = {
   time_zone_invalid:
     'No reconocemos la zona horaria de tu teléfono. Revisa sus ajustes de fecha y hora.',
   currency_unsupported: 'Esta moneda no se admite. Elige otra.',
-  stablecoin_mismatch: 'No hay una stablecoin para esta moneda.',
-  stablecoin_not_on_network: 'Esta stablecoin no está disponible en esa red.',
+  stablecoin_mismatch:
+    'No hay una stablecoin para esta moneda. Elige otra moneda.',
+  stablecoin_not_on_network:
+    'Esta stablecoin no está disponible en esa red. Elige otra red.',
   amount_ambiguous:
     'Se puede leer de dos formas. Escríbelo con dos decimales, como 1234,00.',
-  amount_negative: 'Un pago no puede ser negativo.',
+  amount_negative:
+    'Un pago no puede ser negativo. Escribe un importe mayor que cero.',
   amount_invalid: 'Escribe el importe en cifras.',
-  amount_currency_mismatch: 'El símbolo del importe no coincide con la moneda.',
+  amount_currency_mismatch:
+    'El símbolo del importe no coincide con la moneda. Corrige uno de los dos.',
   scientific_notation:
     'Tu hoja de cálculo acortó este número y se perdieron dígitos. Escríbelo completo.',
   extra_cells:
@@ -54,14 +58,15 @@ export const fieldErrors: Translations['fieldErrors'] = {
     'Escribe una dirección de billetera: 0x seguido de 40 caracteres.',
   address_checksum:
     'Esta dirección tiene un error. Vuelve a copiar la que te dio el destinatario.',
-  network_unsupported: 'Esta dirección es de una red que Portolan no admite.',
+  network_unsupported:
+    'Esta dirección es de una red que Portolan no admite. Pide una de una red admitida.',
   address_is_contract:
     'Es el contrato de un token, no una billetera. Lo que envíes allí se perdería.',
   address_is_own: 'Es la dirección de tu propia billetera.',
   payment_uri_invalid:
     'No podemos leer esta solicitud de pago. Pide solo la dirección.',
   payment_uri_token_unsupported:
-    'Esta solicitud es de un token que Portolan no admite.',
+    'Esta solicitud es de un token que Portolan no admite. Pide pagar con otro.',
   differs_from_saved:
     'No coincide con el proveedor guardado. Si sus datos cambiaron de verdad, edita primero el proveedor.',
   supplier_unknown:

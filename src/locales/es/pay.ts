@@ -14,7 +14,7 @@ export const pay: Translations['pay'] = {
   manageSuppliers: 'Gestionar',
   formTitle: 'Nuevo pago',
   amount: 'Importe',
-  amountSide: 'Qué importe indicar',
+  amountSide: 'Importe fijo',
   sides: { amountOut: 'Recibe', amountIn: 'Pagas' },
   feeHint: 'Las comisiones se suman aparte.',
   available: 'Disponible: {{amount}}',

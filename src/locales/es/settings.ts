@@ -43,7 +43,7 @@ export const settings: Translations['settings'] = {
     legacy: 'Anterior',
     legacyHint:
       'Conservas la cobertura de tu cuenta anterior. Funciona como siempre.',
-    perTransactionLimit: 'Límite por operación',
+    perTransactionLimit: 'Límite por pago',
     dailyLimit: 'Límite diario',
     remainingDailyLimit: 'Disponible hoy',
     corridors: 'Países a los que puedes pagar',

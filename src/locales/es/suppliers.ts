@@ -3,7 +3,8 @@ import type { Translations } from '../en';
 export const suppliers: Translations['suppliers'] = {
   title: 'Proveedores',
   search: 'Buscar proveedores',
-  add: 'Añadir proveedor',
+  add: 'Añadir',
+  addTitle: 'Añadir proveedor',
   addFirst: 'Añadir un proveedor',
   import: 'Importar CSV',
   edit: 'Editar proveedor',

@@ -21,7 +21,7 @@ export function SupplierFormScreen({
     supplierId ? { supplierId } : skipToken,
   );
   const supplier = supplierId ? supplierQuery.data : defaults;
-  const title = t(supplierId ? 'suppliers.edit' : 'suppliers.add');
+  const title = t(supplierId ? 'suppliers.edit' : 'suppliers.addTitle');
 
   if (!supplier || !assetsQuery.data) {
     return (
