@@ -25,17 +25,22 @@ function UnverifiedPayScreen() {
   const { t } = useTranslation();
 
   return (
-    <Screen title={t('pay.title')} hasBackButton={false}>
+    <Screen
+      title={t('pay.title')}
+      hasBackButton={false}
+      footer={
+        <Button
+          label={t('pay.send')}
+          disabledReason={t('common.disabledReason.unverified')}
+          onPress={() => undefined}
+        />
+      }
+    >
       <VerificationBanner />
       <EmptyState
         icon="paper-plane-outline"
         title={t('pay.unverifiedTitle')}
         hint={t('pay.unverifiedHint')}
-      />
-      <Button
-        label={t('pay.send')}
-        disabledReason={t('common.disabledReason.unverified')}
-        onPress={() => undefined}
       />
     </Screen>
   );
