@@ -10,11 +10,9 @@ import {
   type SignUpRequest,
   type TokenResponse,
 } from '../store/api/generated';
+import { UNTRACKED } from '../store/api/requestOptions';
 import { useAppDispatch } from '../store/hooks';
 import { startSession } from '../store/sessionThunks';
-
-/** Keeps the response, and with it the tokens, out of the Redux state. */
-const UNTRACKED = { track: false };
 
 /** The signed-out requests. Each one that returns tokens starts the session. */
 export function useAuthRequests() {

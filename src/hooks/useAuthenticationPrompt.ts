@@ -1,11 +1,11 @@
 import { useCallback, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { useTranslation } from './useTranslation';
+import { useAuthenticationMessage } from './useAuthenticationMessage';
 
 /** Runs the biometric or passcode prompt. authenticationError explains any result except success and dismissal. */
 export function useAuthenticationPrompt() {
-  const { t } = useTranslation();
+  const getAuthenticationMessage = useAuthenticationMessage();
   const { localAuthentication } = useServices();
   const [authenticationError, setAuthenticationError] = useState<string>();
 
@@ -13,12 +13,10 @@ export function useAuthenticationPrompt() {
     async (promptMessage: string): Promise<boolean> => {
       setAuthenticationError(undefined);
       const result = await localAuthentication.authenticate(promptMessage);
-      if (result !== 'success' && result !== 'cancelled') {
-        setAuthenticationError(t(`device.authentication.${result}`));
-      }
+      setAuthenticationError(getAuthenticationMessage(result));
       return result === 'success';
     },
-    [localAuthentication, t],
+    [localAuthentication, getAuthenticationMessage],
   );
 
   return { authenticateUser, authenticationError };

@@ -22,8 +22,11 @@ export function rootReducer(
   action: UnknownAction,
 ): RootState {
   if (state && sessionEnded.match(action)) {
-    const { api, connectivity, preferences } = state;
-    return combinedReducer({ api, connectivity, preferences }, action);
+    const { api, connectivity, pendingPayment, preferences } = state;
+    return combinedReducer(
+      { api, connectivity, pendingPayment, preferences },
+      action,
+    );
   }
   return combinedReducer(state, action);
 }

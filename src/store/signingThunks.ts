@@ -4,11 +4,11 @@ import type { Refusal } from '../services/wallet/types';
 import { verifyPlan } from '../services/wallet/verifyPlan';
 import { waitForMilliseconds } from '../utils/timers';
 import { api, type SigningPlan } from './api/generated';
+import { UNTRACKED } from './api/requestOptions';
 import type { AppThunk } from './createAppStore';
 
 const ORDER_POLL_INTERVAL_MS = 400;
 const ORDER_TIMEOUT_MS = 30_000;
-const UNTRACKED = { track: false };
 
 export interface SigningOptions {
   promptMessage: string;
@@ -17,7 +17,7 @@ export interface SigningOptions {
   onProgress?: (submittedCount: number, totalCount: number) => void;
 }
 
-export type SigningOutcome = { status: 'signed' } | Refusal;
+type SigningOutcome = { status: 'signed' } | Refusal;
 
 /** A conversion has no plan until the partner has accepted its order. */
 function waitForSigningPlan(

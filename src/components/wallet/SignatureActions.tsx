@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useOfflineReason } from '../../hooks/useIsOffline';
@@ -22,7 +21,6 @@ interface SignatureActionsProps {
 export function SignatureActions({ transaction }: SignatureActionsProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { snackbar } = useServices();
   const offlineReason = useOfflineReason();
   const { access } = useWalletAccess();
   const { signTransactions } = useWalletSigning();
@@ -31,13 +29,10 @@ export function SignatureActions({ transaction }: SignatureActionsProps) {
   const cancellation = useAsyncAction();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
 
-  async function resumeSigning() {
-    const outcome = await signTransactions([transaction], {
+  function resumeSigning() {
+    return signTransactions([transaction], {
       promptMessage: t('wallet.steps.signPrompt'),
     });
-    if (outcome.status === 'refused' && outcome.reason !== 'cancelled') {
-      snackbar.showMessage(t(`device.authentication.${outcome.reason}`));
-    }
   }
 
   async function confirmCancellation() {

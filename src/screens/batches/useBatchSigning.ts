@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useWalletSigning } from '../../hooks/useWalletSigning';
 import type { ReviewedTransaction } from '../../services/wallet/reviewedTransaction';
@@ -9,7 +8,6 @@ import type { SigningOptions } from '../../store/signingThunks';
 /** Signs a batch's wallet rows with one prompt, and reports the progress as text. */
 export function useBatchSigning() {
   const { t } = useTranslation();
-  const { snackbar } = useServices();
   const { signTransactions } = useWalletSigning();
   const [progressLabel, setProgressLabel] = useState<string>();
 
@@ -23,9 +21,6 @@ export function useBatchSigning() {
       onProgress: (count, total) =>
         setProgressLabel(t('batches.signingProgress', { count, total })),
     }).finally(() => setProgressLabel(undefined));
-    if (outcome.status === 'refused' && outcome.reason !== 'cancelled') {
-      snackbar.showMessage(t(`device.authentication.${outcome.reason}`));
-    }
     return outcome.status === 'signed';
   }
 

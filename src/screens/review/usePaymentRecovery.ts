@@ -1,8 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useRootNavigation } from '../../navigation/useRootNavigation';
 import { useAppStore } from '../../store/hooks';
 import {
+  isBlockedByDeviceCheck,
   type PaymentOutcome,
   sendPendingPayment,
 } from '../../store/paymentThunks';
@@ -14,9 +17,13 @@ const RETRY_DELAY_MS = 3000;
 /** Repeats the pending request until its outcome is known. A created payment opens its status screen. */
 export function usePaymentRecovery() {
   const store = useAppStore();
+  const { id: userId } = useCurrentUser();
+  const navigation = useRootNavigation();
   const getErrorMessage = useErrorMessage();
   const openPaymentStatus = useOpenPaymentStatus();
-  const [request] = useState(() => selectPendingPayment(store.getState()));
+  const [payment] = useState(() =>
+    selectPendingPayment(store.getState(), userId),
+  );
   const [rejectionMessage, setRejectionMessage] = useState<string>();
 
   const handleOutcome = useEffectEvent((outcome: PaymentOutcome) => {
@@ -28,17 +35,23 @@ export function usePaymentRecovery() {
   });
 
   useEffect(() => {
-    if (!request) {
+    if (!payment) {
       return;
     }
     let isStopped = false;
     let timer: ReturnType<typeof setTimeout>;
 
     const sendRequest = async () => {
-      const outcome = await store.dispatch(sendPendingPayment(request));
+      const outcome = await store.dispatch(sendPendingPayment(payment));
       // Also after the user has left: otherwise they could pay again without having seen the outcome.
       handleOutcome(outcome);
-      if (outcome.status === 'unknown' && !isStopped) {
+      if (outcome.status !== 'unknown' || isStopped) {
+        return;
+      }
+      // A retry would reopen the device confirmation that the user has just closed.
+      if (isBlockedByDeviceCheck(outcome)) {
+        navigation.goBack();
+      } else {
         timer = setTimeout(sendRequest, RETRY_DELAY_MS);
       }
     };
@@ -48,7 +61,7 @@ export function usePaymentRecovery() {
       isStopped = true;
       clearTimeout(timer);
     };
-  }, [request, store]);
+  }, [navigation, payment, store]);
 
   return { rejectionMessage };
 }

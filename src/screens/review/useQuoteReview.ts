@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAuthenticationPrompt } from '../../hooks/useAuthenticationPrompt';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -37,6 +38,7 @@ export function useQuoteReview(
   const { formatAmount } = useFormatters();
   const { snackbar } = useServices();
   const dispatch = useAppDispatch();
+  const { id: userId } = useCurrentUser();
   const navigation = useRootNavigation();
   const getErrorMessage = useErrorMessage();
   const openPaymentStatus = useOpenPaymentStatus();
@@ -57,13 +59,9 @@ export function useQuoteReview(
   /** Never rejects: the transaction exists by now, and its status screen can resume the signing. */
   async function signTransaction(transaction: TransactionResponse) {
     try {
-      const outcome = await signTransactions(
-        [applyReviewedQuote(transaction, quote)],
-        { promptMessage },
-      );
-      if (outcome.status === 'refused' && outcome.reason !== 'cancelled') {
-        snackbar.showMessage(t(`device.authentication.${outcome.reason}`));
-      }
+      await signTransactions([applyReviewedQuote(transaction, quote)], {
+        promptMessage,
+      });
     } catch (error) {
       snackbar.showMessage(getErrorMessage(error));
     }
@@ -80,7 +78,10 @@ export function useQuoteReview(
     }
 
     const outcome = await dispatch(
-      submitPayment({ quoteId: quote.id, reference: quote.reference }),
+      submitPayment({
+        userId,
+        request: { quoteId: quote.id, reference: quote.reference },
+      }),
     );
     if (outcome.status === 'created') {
       if (quote.requiresSignature) {

@@ -4,6 +4,7 @@ import { Button, Notice, Screen } from '../../components/common';
 import { useServices } from '../../context/ServicesContext';
 import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAuthenticationMessage } from '../../hooks/useAuthenticationMessage';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/types';
 import { PhraseAdvice } from './PhraseAdvice';
@@ -15,6 +16,7 @@ export function RecoveryPhraseScreen({
 }: RootScreenProps<'RecoveryPhrase'>) {
   const { t } = useTranslation();
   const { walletSigner } = useServices();
+  const getAuthenticationMessage = useAuthenticationMessage();
   const { runAction, isRunning, errorMessage, setErrorMessage } =
     useAsyncAction();
   const [phrase, setPhrase] = useState<string | null>(null);
@@ -32,8 +34,8 @@ export function RecoveryPhraseScreen({
     );
     if (result.status === 'exported') {
       setPhrase(result.phrase);
-    } else if (result.reason !== 'cancelled') {
-      setErrorMessage(t(`device.authentication.${result.reason}`));
+    } else {
+      setErrorMessage(getAuthenticationMessage(result.reason));
     }
   }
 
