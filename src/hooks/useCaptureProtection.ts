@@ -2,16 +2,23 @@ import { useEffect, useId, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 
-/** Blocks screenshots while the component is mounted. Returns true once the protection is active. */
+/**
+ * Blocks screenshots while the component is mounted. Returns true once the attempt has finished.
+ *
+ * iOS has no public API for this, so the attempt can fail. A recovery phrase must stay exportable then.
+ */
 export function useCaptureProtection(): boolean {
   const { screenCapture } = useServices();
   const key = useId();
-  const [isProtected, setIsProtected] = useState(false);
+  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    void screenCapture.preventCapture(key).then(() => setIsProtected(true));
+    void screenCapture
+      .preventCapture(key)
+      .catch(() => undefined)
+      .then(() => setIsReady(true));
     return () => void screenCapture.allowCapture(key);
   }, [screenCapture, key]);
 
-  return isProtected;
+  return isReady;
 }

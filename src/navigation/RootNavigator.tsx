@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Keyboard } from 'react-native';
 
 import { AccountDetailScreen } from '../screens/account/AccountDetailScreen';
 import { PasswordResetScreen } from '../screens/auth/PasswordResetScreen';
@@ -70,6 +71,8 @@ export function RootNavigator({
   return (
     <NavigationContainer
       theme={theme}
+      // The field of a covered screen keeps its focus, and its keyboard would hide the next screen's footer.
+      onStateChange={() => Keyboard.dismiss()}
       initialState={opensVerification ? VERIFICATION_STATE : undefined}
       linking={{ ...invitationLinking, enabled: !isSignedIn }}
     >

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import {
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   PanResponder,
@@ -45,6 +46,8 @@ function SheetPanel({
   const [translateY, animateTranslateY] = useSpringValue(ENTRY_OFFSET);
 
   useEffect(() => {
+    // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     animateTranslateY(0);
   }, [animateTranslateY]);
 

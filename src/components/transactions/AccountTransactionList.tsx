@@ -4,7 +4,7 @@ import { TransactionList, type TransactionListProps } from './TransactionList';
 
 interface AccountTransactionListProps extends Pick<
   TransactionListProps,
-  'header' | 'onRefresh'
+  'header' | 'headerFetchedAt' | 'onRefresh'
 > {
   /** A fiat account, a wallet asset or a vault position. */
   accountId: string;
@@ -13,14 +13,14 @@ interface AccountTransactionListProps extends Pick<
 export function AccountTransactionList({
   accountId,
   header,
-  onRefresh,
+  ...listProps
 }: AccountTransactionListProps) {
   const { t } = useTranslation();
 
   return (
     <TransactionList
+      {...listProps}
       filters={{ accountId }}
-      onRefresh={onRefresh}
       header={
         <>
           {header}

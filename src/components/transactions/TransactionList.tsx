@@ -21,6 +21,8 @@ export interface TransactionListProps {
   filters: TransactionFilters;
   /** Scrolls with the rows. */
   header?: ReactNode;
+  /** When the data of `header` was fetched. Offline, it is shown if no rows are cached. */
+  headerFetchedAt?: number;
   emptyState: ReactNode;
   /** Refetches the data of `header` on pull to refresh. */
   onRefresh?: () => unknown;
@@ -38,6 +40,7 @@ function getEntryType(entry: TransactionListEntry): string {
 export function TransactionList({
   filters,
   header,
+  headerFetchedAt,
   emptyState,
   onRefresh,
 }: TransactionListProps) {
@@ -81,7 +84,9 @@ export function TransactionList({
       }
       ListHeaderComponent={
         <View style={styles.header}>
-          <OfflineNotice fetchedAt={query.fulfilledTimeStamp} />
+          <OfflineNotice
+            fetchedAt={query.fulfilledTimeStamp ?? headerFetchedAt}
+          />
           {header}
         </View>
       }

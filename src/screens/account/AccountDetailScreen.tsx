@@ -50,6 +50,7 @@ export function AccountDetailScreen({ route }: AccountDetailScreenProps) {
       <AccountTransactionList
         accountId={accountId}
         onRefresh={query.refetch}
+        headerFetchedAt={query.fulfilledTimeStamp}
         header={
           <>
             <AccountStatusNotice status={account.status} />

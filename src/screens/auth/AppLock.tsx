@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
-import { BrandMark } from '../../components/common';
 import { TopLayer } from '../../components/session/TopLayer';
 import { useAppLock } from '../../hooks/useAppLock';
-import { useAppTheme } from '../../hooks/useAppTheme';
 import { LockScreen } from './LockScreen';
+import { PrivacyCover } from './PrivacyCover';
 
 interface AppLockProps {
   isEnabled: boolean;
@@ -14,7 +14,6 @@ interface AppLockProps {
 
 /** children stay mounted while covered, so that a half-filled form survives the lock. */
 export function AppLock({ isEnabled, children }: AppLockProps) {
-  const { colors } = useAppTheme();
   const { isLocked, isInBackground, unlockApp } = useAppLock(isEnabled);
   const isCovered = isLocked || isInBackground;
 
@@ -23,16 +22,12 @@ export function AppLock({ isEnabled, children }: AppLockProps) {
       <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {isCovered && (
-        <View
-          style={[
-            StyleSheet.absoluteFill,
-            styles.cover,
-            { backgroundColor: colors.background },
-          ]}
-        >
-          <BrandMark />
-        </View>
+      {isCovered && <PrivacyCover />}
+      {/* iOS presents a bottom sheet above both the root view and its app switcher blur. */}
+      {isInBackground && Platform.OS === 'ios' && (
+        <FullWindowOverlay>
+          <PrivacyCover />
+        </FullWindowOverlay>
       )}
       {isLocked && (
         <TopLayer onRequestClose={() => BackHandler.exitApp()}>
@@ -45,5 +40,4 @@ export function AppLock({ isEnabled, children }: AppLockProps) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  cover: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -31,6 +31,7 @@ export function StatementForm({
       footer={
         <>
           <Notice
+            tone="error"
             message={
               statement?.status === 'failed'
                 ? t('statements.failed')

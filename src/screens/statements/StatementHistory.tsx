@@ -40,7 +40,7 @@ export function StatementHistory() {
         }
       </QueryContent>
       {query.isFetchNextPageError && (
-        <Notice message={getErrorMessage(query.error)} />
+        <Notice tone="error" message={getErrorMessage(query.error)} />
       )}
       {query.hasNextPage && (
         <Button

@@ -12,12 +12,12 @@ interface PhraseGridProps {
   phrase: string;
 }
 
-/** Shows the words only once screen capture is blocked. */
+/** Shows the words only after the attempt to block screen capture. */
 export function PhraseGrid({ phrase }: PhraseGridProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
-  const isProtected = useCaptureProtection();
+  const isReady = useCaptureProtection();
   const cellStyle = [
     styles.cell,
     {
@@ -26,7 +26,7 @@ export function PhraseGrid({ phrase }: PhraseGridProps) {
     },
   ];
 
-  if (!isProtected) {
+  if (!isReady) {
     return <Skeleton />;
   }
   return (

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
 import { Snackbar as NativeSnackbar } from 'react-native-snackbar';
 
 import type { Snackbar } from '../../types/services';
@@ -13,8 +13,9 @@ export const snackbar: Snackbar = {
       numberOfLines: 4,
       backgroundColor: BACKGROUND_COLOR,
     });
-    // Android's snackbar is a live region and announces itself.
+    // Android's snackbar announces itself and moves above the keyboard.
     if (Platform.OS === 'ios') {
+      Keyboard.dismiss();
       AccessibilityInfo.announceForAccessibility(text);
     }
   },

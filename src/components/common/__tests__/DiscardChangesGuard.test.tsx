@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { pressButton } from '../../../../test/support/interactions';
 import { AppThemeProvider } from '../../../context/AppThemeProvider';
@@ -56,4 +57,13 @@ it('leaves a changed form after Discard', async () => {
   await pressButton('Discard');
 
   expect(screen.getByRole('heading', { name: 'List' })).toBeOnTheScreen();
+});
+
+it('closes the keyboard, which would cover the question', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  renderForm(true);
+
+  await pressButton('Back');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

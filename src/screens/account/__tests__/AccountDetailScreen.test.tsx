@@ -88,3 +88,11 @@ test('an account that is not in the overview shows an explanation', async () => 
     await screen.findByText('This account is no longer available'),
   ).toBeVisible();
 });
+
+test('an offline balance has a time even if no transactions are cached', async () => {
+  api.failOnce('listTransactions', 503, 'server_error');
+
+  await renderAccount();
+
+  expect(await screen.findByText(/as of/i)).toBeOnTheScreen();
+});

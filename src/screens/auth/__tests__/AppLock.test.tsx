@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import {
   changeAppState,
@@ -9,6 +10,7 @@ import {
 } from '../../../../test/support/interactions';
 import { renderWithProviders } from '../../../../test/support/renderScreen';
 import { AppLock } from '../AppLock';
+import { PrivacyCover } from '../PrivacyCover';
 
 const LOCK_TITLE = 'Portolan is locked';
 
@@ -109,6 +111,15 @@ test('covers the content in the background', async () => {
   await changeAppState('background');
 
   expect(screen.queryByLabelText('Reference')).toBeNull();
+});
+
+test('covers the whole iOS window in the background', async () => {
+  await renderAppLock({ isEnabled: false });
+
+  await changeAppState('background');
+
+  const overlay = screen.UNSAFE_getByType(FullWindowOverlay);
+  expect(overlay.findAllByType(PrivacyCover)).toHaveLength(1);
 });
 
 test('ignores the inactive state of a biometric prompt', async () => {

@@ -73,6 +73,16 @@ describe('the recovery phrase', () => {
     expect(await readDisplayedWords()).toEqual(WALLET_PHRASE.split(' '));
   });
 
+  test('appears on a phone that cannot block screen capture', async () => {
+    options.services.screenCapture.preventCapture.mockRejectedValue(
+      new Error('secure canvas is unavailable'),
+    );
+
+    await revealPhrase();
+
+    expect(await readDisplayedWords()).toEqual(WALLET_PHRASE.split(' '));
+  });
+
   test('stays hidden on a phone without a passcode', async () => {
     options.services.localAuthentication.authenticate.mockResolvedValue(
       'passcode_not_set',

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 import { snackbar } from '../snackbar';
@@ -19,4 +19,12 @@ test('announces the message to VoiceOver', () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     'Copied',
   );
+});
+
+test('closes the iOS keyboard, which would cover the message', () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  snackbar.showMessage('Copied');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
