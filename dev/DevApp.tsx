@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../App';
@@ -17,6 +18,10 @@ interface DevAppProps {
 export function DevApp({ services }: DevAppProps) {
   return (
     <SafeAreaProvider>
+      {/* The app draws its own focus indicator around each field. */}
+      {Platform.OS === 'web' && (
+        <style>{'input, textarea { outline: none }'}</style>
+      )}
       <App services={services} />
       <FakeSnackbarMessage />
       {services.localAuthentication === fakeAuthentication && (

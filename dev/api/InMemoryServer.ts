@@ -9,7 +9,7 @@ import type { ApiTransport, SocketHandlers } from '../../src/types/services';
 import { parseRequest } from './parseRequest';
 
 type Endpoints = typeof api.endpoints;
-export type OperationId = keyof Endpoints;
+type OperationId = keyof Endpoints;
 
 /** Receives the argument that the screen passed to the generated hook. */
 type Handler<Id extends OperationId> = (

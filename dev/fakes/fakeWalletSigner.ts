@@ -4,7 +4,7 @@ import type { SecureStorage } from '../../src/types/services';
 
 type Decision = 'approve' | 'refuse';
 
-export interface FakeWalletSigner extends WalletSigner {
+interface FakeWalletSigner extends WalletSigner {
   /** Applies to every later request. The default is `approve`. */
   setDecision(decision: Decision): void;
 }

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-export type SessionOrigin = 'restored' | 'signIn';
+type SessionOrigin = 'restored' | 'signIn';
 export type SessionEndReason = 'signOut' | 'expired';
 
 interface SessionState {

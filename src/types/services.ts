@@ -30,7 +30,7 @@ export interface NetworkMonitor {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   content: Uint8Array | string;

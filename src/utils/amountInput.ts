@@ -16,14 +16,14 @@ export interface AmountAsset {
   decimals: number;
 }
 
-export type AmountErrorCode =
+type AmountErrorCode =
   | 'invalid_amount'
   | 'ambiguous_amount'
   | 'amount_not_positive'
   | 'amount_too_large'
   | 'max_decimals';
 
-export type AmountParseResult =
+type AmountParseResult =
   | { amount: string; errorCode?: undefined }
   | { amount?: undefined; errorCode: AmountErrorCode };
 

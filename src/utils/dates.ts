@@ -15,10 +15,8 @@ const DATE_STYLES = {
   },
   dayMonth: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
-  month: { month: 'long' },
   monthYear: { month: 'long', year: 'numeric' },
   year: { year: 'numeric' },
-  time: { hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;

@@ -34,7 +34,7 @@ interface PaymentUri {
 }
 
 /** A field is null if the text does not specify it. */
-export interface PaymentTarget {
+interface PaymentTarget {
   address: string;
   network: string | null;
   assetId: string | null;

@@ -14,7 +14,7 @@ export function getWalletBalance(
 /** Returns the accounts that have a balance, the most valuable first. */
 export function listFundedAccounts({
   assets,
-}: WalletDetails): AccountBalance[] {
+}: Pick<WalletDetails, 'assets'>): AccountBalance[] {
   return assets
     .filter(({ balance }) => !isZeroAmount(balance))
     .sort((left, right) =>

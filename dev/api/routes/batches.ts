@@ -9,7 +9,7 @@ import { createTransaction } from '../records/transactions';
 
 export const BATCH_ID = 'batch-1';
 
-export interface BatchRecords {
+interface BatchRecords {
   summaries: BatchSummary[];
   /** The response to every import and preview request. */
   preview: BatchPreview;

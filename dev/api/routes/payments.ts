@@ -8,7 +8,7 @@ import { createQuote } from '../records/payments';
 import { createTransaction } from '../records/transactions';
 import type { TransactionRecords } from './transactions';
 
-export interface PaymentRecords {
+interface PaymentRecords {
   /** Every quote request gets these terms, under a new ID. */
   quote: QuoteResponse;
   routes: PaymentRoute[];

@@ -8,7 +8,7 @@ import { isFiatAsset } from '../../../src/utils/assets';
 import { ErrorResponse, type InMemoryServer } from '../InMemoryServer';
 import { createAsset } from '../records/accounts';
 
-export interface StatementRecords {
+interface StatementRecords {
   accounts: StatementAccountOption[];
   /** Newest first. */
   items: StatementResponse[];

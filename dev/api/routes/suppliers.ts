@@ -3,7 +3,7 @@ import { matchesSearch } from '../../../src/utils/text';
 import { ErrorResponse, type InMemoryServer } from '../InMemoryServer';
 import { createSupplier } from '../records/payments';
 
-export interface SupplierRecords {
+interface SupplierRecords {
   items: SupplierResponse[];
 }
 

@@ -6,7 +6,7 @@ import type {
 import { ErrorResponse, type InMemoryServer } from '../InMemoryServer';
 import { createWallet } from '../records/wallet';
 
-export interface WalletRecords {
+interface WalletRecords {
   details: WalletDetails | null;
   /** The content of every signing or replacement plan. */
   signingSteps: SigningStep[];

@@ -20,7 +20,7 @@ import { radii, spacing } from '../../styles/theme';
 import { computeChartGeometry } from '../../utils/chartGeometry';
 import { AppText } from './AppText';
 
-export interface ChartPoint {
+interface ChartPoint {
   /** Only positions the point, so floating-point precision suffices. */
   value: number;
   /** The exact value as the tooltip shows it. */

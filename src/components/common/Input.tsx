@@ -63,14 +63,11 @@ export function Input({
 }
 
 const styles = StyleSheet.create({
-  // InputFrame draws the focus indicator, so the input has no outline of its own.
   input: {
     flex: 1,
     minWidth: 0,
     paddingLeft: 0,
     paddingVertical: spacing.md,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
   },

@@ -1,19 +1,14 @@
 import {
   type TransactionResponse,
-  type TransactionStatus,
   useListTransactionStepsQuery,
 } from '../../store/api/generated';
+import { isPending } from '../../utils/transactions';
 import { ReplacementActions } from './ReplacementActions';
 import { SignatureActions } from './SignatureActions';
 import { StepListCard } from './StepListCard';
 
 /** A step can be mined, or become replaceable, without a change of the transaction's status. */
 const POLL_INTERVAL_MS = 5000;
-const PENDING_STATUSES: TransactionStatus[] = [
-  'awaiting_signature',
-  'submitted',
-  'processing',
-];
 
 interface WalletStepsProps {
   transaction: TransactionResponse;
@@ -21,10 +16,9 @@ interface WalletStepsProps {
 
 function WalletStepsContent({ transaction }: WalletStepsProps) {
   const { id: transactionId, status } = transaction;
-  const isPending = PENDING_STATUSES.includes(status);
   const { currentData: steps } = useListTransactionStepsQuery(
     { transactionId },
-    { pollingInterval: isPending ? POLL_INTERVAL_MS : 0 },
+    { pollingInterval: isPending(transaction) ? POLL_INTERVAL_MS : 0 },
   );
 
   return (
@@ -32,7 +26,7 @@ function WalletStepsContent({ transaction }: WalletStepsProps) {
       {(status === 'draft' || status === 'awaiting_signature') && (
         <SignatureActions transaction={transaction} />
       )}
-      {isPending && steps?.canReplace && (
+      {isPending(transaction) && steps?.canReplace && (
         <ReplacementActions transaction={transaction} />
       )}
       {steps && steps.items.length > 1 && (

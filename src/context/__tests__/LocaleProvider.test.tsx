@@ -90,7 +90,7 @@ describe('dates', () => {
   test('names the month in the chosen language', () => {
     const { formatDate } = renderLocale(['de-DE'], 'es');
 
-    expect(formatDate('2026-03-05', 'month')).toBe('marzo');
+    expect(formatDate('2026-03-05', 'monthYear')).toBe('marzo de 2026');
   });
 
   test.each([

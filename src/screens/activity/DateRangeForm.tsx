@@ -1,9 +1,9 @@
 import { useForm } from 'react-hook-form';
 
-import { Button, DateField, SectionTitle } from '../../components/common';
+import { Button, DateRangeFields, SectionTitle } from '../../components/common';
 import { useTranslation } from '../../hooks/useTranslation';
 import { toIsoDate } from '../../utils/dates';
-import type { DateRange } from './periodPresets';
+import type { DateRange } from '../../utils/periodPresets';
 
 interface DateRangeFormProps {
   initialRange: DateRange | undefined;
@@ -19,21 +19,7 @@ export function DateRangeForm({ initialRange, onSubmit }: DateRangeFormProps) {
   return (
     <>
       <SectionTitle title={t('activity.period.custom')} />
-      <DateField
-        control={control}
-        name="from"
-        label={t('activity.period.from')}
-        rules={{ deps: 'to' }}
-      />
-      <DateField
-        control={control}
-        name="to"
-        label={t('activity.period.to')}
-        rules={{
-          validate: (to, { from }) =>
-            from <= to || t('activity.period.orderError'),
-        }}
-      />
+      <DateRangeFields control={control} />
       <Button
         label={t('activity.period.apply')}
         onPress={handleSubmit((range) => onSubmit(range))}

@@ -5,8 +5,8 @@ import { BottomSheet, FilterPill } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import { spacing } from '../../styles/theme';
+import { type DateRange, listPeriodPresets } from '../../utils/periodPresets';
 import { DateRangeForm } from './DateRangeForm';
-import { listPeriodPresets, type DateRange } from './periodPresets';
 
 interface PeriodFilterProps {
   /** Undefined stands for the whole history. */

@@ -37,12 +37,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>) {
         <EmailField
           control={form.control}
           name="email"
-          returnKeyType={flow.usesPassword ? 'next' : 'go'}
-          onSubmitEditing={
-            flow.usesPassword
-              ? () => form.setFocus('password')
-              : flow.submitForm
-          }
+          {...flow.emailFieldProps}
         />
         {flow.usesPassword && (
           <PasswordField

@@ -56,12 +56,7 @@ export function SignUpScreen({ navigation, route }: RootScreenProps<'SignUp'>) {
         <EmailField
           control={form.control}
           name="email"
-          returnKeyType={flow.usesPassword ? 'next' : 'go'}
-          onSubmitEditing={
-            flow.usesPassword
-              ? () => form.setFocus('password')
-              : flow.submitForm
-          }
+          {...flow.emailFieldProps}
         />
         {flow.usesPassword && (
           <NewPasswordField

@@ -1,5 +1,10 @@
 import { useState } from 'react';
-import { type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+} from 'react-hook-form';
 
 import { useSubmitError } from '../../hooks/useSubmitError';
 import { getFieldErrorCodes } from '../../services/apiError';
@@ -66,6 +71,12 @@ export function useCredentialForm<Values extends FieldValues>({
     isSubmitting: form.formState.isSubmitting,
     usesPassword,
     toggleMethod,
+    emailFieldProps: usesPassword
+      ? {
+          returnKeyType: 'next' as const,
+          onSubmitEditing: () => form.setFocus('password' as FieldPath<Values>),
+        }
+      : { returnKeyType: 'go' as const, onSubmitEditing: submitForm },
     isOtpSent,
     otpStepProps: {
       onSubmit: submitOtp,

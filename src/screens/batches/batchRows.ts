@@ -1,3 +1,4 @@
+import { GAS_ASSET_DECIMALS } from '../../services/wallet/knownAssets';
 import type { ReviewedTransaction } from '../../services/wallet/reviewedTransaction';
 import type {
   BatchPreview,
@@ -8,8 +9,6 @@ import type {
   RowProgress,
 } from '../../store/api/generated';
 import { fromMinorUnits, toMinorUnits } from '../../utils/amounts';
-
-const GAS_ASSET_DECIMALS = 18;
 
 export function hasErrors(row: RowPreview): boolean {
   return row.errors.length > 0;

@@ -1,5 +1,5 @@
-import { BalanceCard, MenuRow, SectionTitle } from '../../components/common';
-import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
+import { VaultPositionCard } from '../../components/account/VaultPositionCard';
+import { MenuRow, SectionTitle } from '../../components/common';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -13,7 +13,6 @@ interface VaultsSectionProps {
 export function VaultsSection({ overview }: VaultsSectionProps) {
   const { t } = useTranslation();
   const { formatAssetLabel, formatPercent } = useFormatters();
-  const { formatBalance, formatValue } = useBalanceFormatter();
   const navigation = useRootNavigation();
   const { features } = useCurrentUser();
   const openVaults = () => navigation.navigate('Vaults');
@@ -40,23 +39,18 @@ export function VaultsSection({ overview }: VaultsSectionProps) {
         title={t('home.vaults.title')}
         action={{ label: t('home.vaults.open'), onPress: openVaults }}
       />
-      {overview.vaultPositions.map(
-        ({ vaultId, vaultName, asset, apy, currentValue, value }) => (
-          <BalanceCard
-            key={vaultId}
-            title={vaultName}
-            subtitle={
-              apy === null
-                ? formatAssetLabel(asset)
-                : t('home.vaults.apy', { apy: formatPercent(apy) })
-            }
-            icon="trending-up"
-            value={formatBalance(currentValue, asset, { hasSymbol: false })}
-            caption={formatValue(value, overview.currency)}
-            onPress={() => navigation.navigate('VaultDetail', { vaultId })}
-          />
-        ),
-      )}
+      {overview.vaultPositions.map((position) => (
+        <VaultPositionCard
+          key={position.vaultId}
+          position={position}
+          subtitle={
+            position.apy === null
+              ? formatAssetLabel(position.asset)
+              : t('home.vaults.apy', { apy: formatPercent(position.apy) })
+          }
+          displayCurrency={overview.currency}
+        />
+      ))}
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
 import type { Overview } from '../../store/api/generated';
-import { compareAmounts, isZeroAmount } from '../../utils/amounts';
+import { listFundedAccounts } from '../../utils/walletBalance';
 
 interface WalletSectionProps {
   overview: Overview;
@@ -32,11 +32,7 @@ export function WalletSection({ overview }: WalletSectionProps) {
     );
   }
 
-  const fundedAccounts = overview.wallet.assets
-    .filter(({ balance }) => !isZeroAmount(balance))
-    .sort((left, right) =>
-      compareAmounts(right.value ?? '0', left.value ?? '0'),
-    );
+  const fundedAccounts = listFundedAccounts(overview.wallet);
   return (
     <>
       <SectionTitle

@@ -4,10 +4,10 @@ import {
   Button,
   Card,
   ConfirmationSheet,
+  ExplanationList,
   Notice,
   Screen,
 } from '../../components/common';
-import { ExplanationList } from '../../components/wallet/ExplanationList';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';

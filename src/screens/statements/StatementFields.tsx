@@ -2,9 +2,9 @@ import { useWatch, type Control } from 'react-hook-form';
 
 import {
   Card,
-  DateField,
-  SelectField,
+  DateRangeFields,
   type IconName,
+  SelectField,
   type SelectOption,
 } from '../../components/common';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -73,25 +73,7 @@ export function StatementFields({
         ]}
       />
       {period === CUSTOM_PERIOD && (
-        <>
-          <DateField
-            control={control}
-            name="from"
-            label={t('activity.period.from')}
-            maximumDate={new Date()}
-            rules={{ deps: 'to' }}
-          />
-          <DateField
-            control={control}
-            name="to"
-            label={t('activity.period.to')}
-            maximumDate={new Date()}
-            rules={{
-              validate: (to, { from }) =>
-                from <= to || t('activity.period.orderError'),
-            }}
-          />
-        </>
+        <DateRangeFields control={control} maximumDate={new Date()} />
       )}
       <SelectField
         control={control}

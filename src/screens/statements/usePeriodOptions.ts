@@ -8,7 +8,7 @@ import type { SelectOption } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import { toIsoDate } from '../../utils/dates';
-import { listPeriodPresets, type DateRange } from '../activity/periodPresets';
+import { type DateRange, listPeriodPresets } from '../../utils/periodPresets';
 
 /** Returns the periods of the Activity filter, starting with the current month, and the last full quarter. */
 export function usePeriodOptions(): (SelectOption & DateRange)[] {

@@ -2,7 +2,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { StatementAccount } from '../../store/api/generated';
 import { formatNetworkName } from '../../utils/assets';
-import type { DateRange } from '../activity/periodPresets';
+import type { DateRange } from '../../utils/periodPresets';
 
 export function useStatementFormatters() {
   const { t } = useTranslation();

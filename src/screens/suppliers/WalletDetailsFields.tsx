@@ -1,13 +1,13 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { Card, SelectField } from '../../components/common';
+import { AddressField } from '../../components/wallet/AddressField';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { AssetList } from '../../store/api/generated';
 import { getAssetNetwork } from '../../utils/assets';
 import { resolvePaymentTarget } from '../../utils/paymentUri';
 import { parseAddress } from '../../utils/walletAddress';
-import { AddressField } from '../wallet/AddressField';
 import type { SupplierFormValues } from './supplierFormValues';
 
 interface WalletDetailsFieldsProps {

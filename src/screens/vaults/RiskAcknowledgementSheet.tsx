@@ -4,9 +4,9 @@ import {
   BottomSheet,
   Button,
   CheckboxField,
+  ExplanationList,
   Notice,
 } from '../../components/common';
-import { ExplanationList } from '../../components/wallet/ExplanationList';
 import { useSubmitError } from '../../hooks/useSubmitError';
 import { useTranslation } from '../../hooks/useTranslation';
 import {

@@ -1,5 +1,5 @@
+import { VaultPositionCard } from '../../components/account/VaultPositionCard';
 import {
-  BalanceCard,
   EmptyState,
   Notice,
   OfflineNotice,
@@ -7,7 +7,6 @@ import {
   Screen,
   SectionTitle,
 } from '../../components/common';
-import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
@@ -23,7 +22,6 @@ function VaultSections({
 }: VaultSectionsProps) {
   const { t } = useTranslation();
   const { formatAssetLabel } = useFormatters();
-  const { formatBalance, formatValue } = useBalanceFormatter();
   const navigation = useRootNavigation();
   const positions = vaults.flatMap(({ position }) => position ?? []);
   const availableVaults = vaults.filter(({ canDeposit }) => canDeposit);
@@ -40,15 +38,12 @@ function VaultSections({
   return (
     <>
       {positions.length > 0 && <SectionTitle title={t('vaults.positions')} />}
-      {positions.map(({ vaultId, vaultName, asset, currentValue, value }) => (
-        <BalanceCard
-          key={vaultId}
-          icon="trending-up"
-          title={vaultName}
-          subtitle={formatAssetLabel(asset)}
-          value={formatBalance(currentValue, asset, { hasSymbol: false })}
-          caption={formatValue(value, currency)}
-          onPress={() => navigation.navigate('VaultDetail', { vaultId })}
+      {positions.map((position) => (
+        <VaultPositionCard
+          key={position.vaultId}
+          position={position}
+          subtitle={formatAssetLabel(position.asset)}
+          displayCurrency={currency}
         />
       ))}
       {availableVaults.length > 0 && (

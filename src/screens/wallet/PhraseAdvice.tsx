@@ -1,5 +1,4 @@
-import { Card } from '../../components/common';
-import { ExplanationList } from '../../components/wallet/ExplanationList';
+import { Card, ExplanationList } from '../../components/common';
 import { useTranslation } from '../../hooks/useTranslation';
 
 const TOPICS = [

@@ -6,6 +6,7 @@ import {
   Screen,
   SelectField,
 } from '../../components/common';
+import { AddressField } from '../../components/wallet/AddressField';
 import { BalanceAmountField } from '../../components/wallet/BalanceAmountField';
 import { useBalanceFormatter } from '../../hooks/useBalanceFormatter';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -14,7 +15,6 @@ import { useTranslation } from '../../hooks/useTranslation';
 import type { AssetList, WalletDetails } from '../../store/api/generated';
 import { isZeroAmount } from '../../utils/amounts';
 import { getWalletBalance } from '../../utils/walletBalance';
-import { AddressField } from './AddressField';
 import { useSendForm } from './useSendForm';
 
 interface SendFormProps {

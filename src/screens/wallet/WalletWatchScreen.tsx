@@ -7,13 +7,13 @@ import {
   Notice,
   Screen,
 } from '../../components/common';
+import { AddressField } from '../../components/wallet/AddressField';
 import { useSubmitError } from '../../hooks/useSubmitError';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { watchWallet } from '../../store/walletThunks';
 import { parsePaymentUri } from '../../utils/paymentUri';
-import { AddressField } from './AddressField';
 
 export function WalletWatchScreen({
   navigation,

@@ -6,7 +6,7 @@ import { english } from 'viem/accounts';
 const ENTROPY_BYTE_COUNT = 16;
 const VALID_WORD_COUNTS = [12, 15, 18, 21, 24];
 
-export type PhraseError =
+type PhraseError =
   | { code: 'unknownWord'; position: number }
   | { code: 'wordCount'; wordCount: number }
   | { code: 'checksum' };

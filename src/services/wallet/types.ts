@@ -23,7 +23,7 @@ export interface ConnectRequest {
 }
 
 /** The EIP-4361 fields that the server chooses. */
-export interface OwnershipChallenge {
+interface OwnershipChallenge {
   domain: string;
   uri: string;
   chainId: number;
@@ -32,7 +32,7 @@ export interface OwnershipChallenge {
   expiresAt: string;
 }
 
-export interface OwnershipProof {
+interface OwnershipProof {
   message: string;
   signature: Hex;
 }
@@ -74,7 +74,7 @@ export interface SignedTransaction {
   rawTransaction: Hex;
 }
 
-export interface SignRequest {
+interface SignRequest {
   keyId: WalletKeyId;
   promptMessage: string;
   transactions: UnsignedTransaction[];
@@ -85,10 +85,10 @@ export interface Refusal {
   reason: Exclude<AuthenticationResult, 'success'>;
 }
 
-export type SignResult =
+type SignResult =
   { status: 'signed'; transactions: SignedTransaction[] } | Refusal;
 
-export type ExportResult = { status: 'exported'; phrase: string } | Refusal;
+type ExportResult = { status: 'exported'; phrase: string } | Refusal;
 
 /** The on-device wallet. No method returns a private key. */
 export interface WalletSigner {

@@ -10,7 +10,6 @@ const PERSISTED_ENDPOINTS = [
   'getValueHistory',
   'getWallet',
   'listAssets',
-  'getWallet',
   'listVaults',
   'listCapabilities',
   'listTransactionPages',

@@ -2,7 +2,7 @@ import type { AppThunk } from '../createAppStore';
 import type { addTagTypes } from './generated';
 
 export type CacheTagType = (typeof addTagTypes)[number] | 'TransactionPages';
-export type CacheTag = CacheTagType | { type: CacheTagType; id: string };
+type CacheTag = CacheTagType | { type: CacheTagType; id: string };
 
 const FIRST_DELAY_MS = 100;
 const MIN_INTERVAL_MS = 1000;

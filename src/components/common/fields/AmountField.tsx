@@ -25,20 +25,13 @@ interface AmountFieldProps<
   maxAmount?: string | null;
   /** Shows a "Max" button for an amount that the caller fetches and sets. */
   onMax?: () => void;
-  autoFocus?: boolean;
 }
 
 /** The form value is a decimal string for the API, or `''` while the text is not a valid amount. */
 export function AmountField<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
->({
-  asset,
-  maxAmount,
-  onMax,
-  autoFocus,
-  ...fieldProps
-}: AmountFieldProps<Values, Name>) {
+>({ asset, maxAmount, onMax, ...fieldProps }: AmountFieldProps<Values, Name>) {
   const { t, regionalFormat } = useTranslation();
   const [typedText, setTypedText] = useState('');
   // react-hook-form validates inside onChange, before typedText is updated.
@@ -100,7 +93,7 @@ export function AmountField<
         isInvalid={Boolean(layoutProps.errorMessage)}
         inputMode="decimal"
         autoComplete="off"
-        autoFocus={autoFocus}
+
         placeholder="0"
         style={styles.input}
         trailing={

@@ -2,7 +2,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { subMonths } from 'date-fns/subMonths';
 
-import { toIsoDate, type DateStyle } from '../../utils/dates';
+import { toIsoDate, type DateStyle } from './dates';
 
 /** Two `YYYY-MM-DD` dates, both included. */
 export interface DateRange {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet, IconButton, TextField } from '../../components/common';
-import type { FormFieldProps } from '../../components/common/fields/useFormField';
+import { BottomSheet, IconButton, TextField } from '../common';
+import type { FormFieldProps } from '../common/fields/useFormField';
 import { useServices } from '../../context/ServicesContext';
 import { useTranslation } from '../../hooks/useTranslation';
 import { radii } from '../../styles/theme';
@@ -29,11 +29,6 @@ export function AddressField<
     if (text) {
       onImportText(text);
     }
-  }
-
-  function openScanner() {
-    Keyboard.dismiss();
-    setIsScannerOpen(true);
   }
 
   function handleScan(text: string) {
@@ -68,7 +63,7 @@ export function AddressField<
               icon="scan-outline"
               label={t('wallet.scan.action')}
               tone="primary"
-              onPress={openScanner}
+              onPress={() => setIsScannerOpen(true)}
             />
           </View>
         }

@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '../../styles/theme';
-import { AppText, IconBadge, type IconName } from '../common';
+import { AppText } from './AppText';
+import type { IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 
 interface ExplanationListProps {
   items: { icon: IconName; title: string; text: string }[];
