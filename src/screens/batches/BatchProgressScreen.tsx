@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  GroupedIdentifier,
   Notice,
   OfflineNotice,
   Screen,
@@ -85,6 +86,14 @@ export function BatchProgressScreen({
     return (
       <>
         {transaction && <TransactionRow transaction={transaction} />}
+        {transaction?.status === 'awaiting_signature' &&
+          transaction.counterparty.address !== null && (
+            <GroupedIdentifier
+              value={transaction.counterparty.address}
+              hasHighlightedEnds
+              align="center"
+            />
+          )}
         {isPayable && (
           <Button
             variant="text"

@@ -11,6 +11,8 @@ import {
 } from '../../components/common';
 import { AmountSummaryCard } from '../../components/payments/AmountSummaryCard';
 import { OutcomeHeader } from '../../components/payments/OutcomeHeader';
+import { AmountsCard } from '../../components/transactions/AmountsCard';
+import { CounterpartyCard } from '../../components/transactions/CounterpartyCard';
 import { FailureNotice } from '../../components/transactions/FailureNotice';
 import { TransactionTimeline } from '../../components/transactions/TransactionTimeline';
 import { WalletSteps } from '../../components/wallet/WalletSteps';
@@ -88,6 +90,13 @@ function PaymentProgress({ transaction }: PaymentProgressProps) {
         caption={transaction.reference}
       />
       <FailureNotice transaction={transaction} />
+      {/* A resumed signature is checked against these terms, and no longer against the quote. */}
+      {status === 'awaiting_signature' && (
+        <>
+          <CounterpartyCard transaction={transaction} />
+          <AmountsCard transaction={transaction} />
+        </>
+      )}
       <WalletSteps transaction={transaction} />
       <TransactionTimeline transaction={transaction} />
     </>

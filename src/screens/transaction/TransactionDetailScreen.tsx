@@ -5,6 +5,8 @@ import {
   SectionTitle,
 } from '../../components/common';
 import { DuplicatePaymentButton } from '../../components/payments/DuplicatePaymentButton';
+import { AmountsCard } from '../../components/transactions/AmountsCard';
+import { CounterpartyCard } from '../../components/transactions/CounterpartyCard';
 import { FailureNotice } from '../../components/transactions/FailureNotice';
 import { TransactionTimeline } from '../../components/transactions/TransactionTimeline';
 import { WalletSteps } from '../../components/wallet/WalletSteps';
@@ -12,8 +14,6 @@ import { useTranslation } from '../../hooks/useTranslation';
 import type { RootScreenProps } from '../../navigation/types';
 import { useGetTransactionQuery } from '../../store/api/generated';
 import { isPending } from '../../utils/transactions';
-import { AmountsCard } from './AmountsCard';
-import { CounterpartyCard } from './CounterpartyCard';
 import { IdentifiersCard } from './IdentifiersCard';
 import { PaymentProofButton } from './PaymentProofButton';
 import { RelatedTransactionLink } from './RelatedTransactionLink';

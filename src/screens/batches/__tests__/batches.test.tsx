@@ -3,6 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createInMemoryApi } from '../../../../dev/api/createInMemoryApi';
 import { createRowPreview } from '../../../../dev/api/records/payments';
 import { createTransaction } from '../../../../dev/api/records/transactions';
+import {
+  createWalletSend,
+  RECIPIENT_ADDRESS,
+} from '../../../../dev/api/records/wallet';
 import { BATCH_ID } from '../../../../dev/api/routes/batches';
 import { createFakePickedFile } from '../../../../test/support/createFakeServices';
 import {
@@ -13,6 +17,7 @@ import {
 } from '../../../../test/support/interactions';
 import { renderApp } from '../../../../test/support/renderApp';
 import { renderScreen } from '../../../../test/support/renderScreen';
+import { groupIdentifier } from '../../../utils/identifiers';
 import { BatchesScreen } from '../BatchesScreen';
 import { BatchProgressScreen } from '../BatchProgressScreen';
 import { BatchReviewScreen } from '../BatchReviewScreen';
@@ -228,4 +233,21 @@ test('a failed row is retried on its own', async () => {
 
   await screen.findByText('1 on the way');
   expect(listConfirmations()).toMatchObject([{ rowId: 'row-2' }]);
+});
+
+test('an unsigned row shows the whole address that the signature will pay', async () => {
+  api.batches.progress.items = [
+    {
+      id: 'row-2',
+      rowNumber: 2,
+      isPayable: false,
+      transaction: createWalletSend(),
+    },
+  ];
+
+  await renderBatch(BatchProgressScreen);
+
+  expect(
+    await screen.findByText(groupIdentifier(RECIPIENT_ADDRESS)),
+  ).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { Card, CopyableRow, DetailRow } from '../../components/common';
+import { Card, CopyableRow, DetailRow } from '../common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { TransactionResponse } from '../../store/api/generated';

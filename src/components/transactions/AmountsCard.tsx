@@ -1,6 +1,6 @@
 import { Divider } from 'react-native-paper';
 
-import { Card, DetailRow } from '../../components/common';
+import { Card, DetailRow } from '../common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { TransactionResponse } from '../../store/api/generated';
