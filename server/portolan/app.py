@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import Response
 from flask_migrate import Migrate
 from sqlalchemy import make_url
 
@@ -44,6 +45,7 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
     configure_authentication(app, settings)
     configure_openapi(app)
     register_error_handlers(app)
+    app.after_request(disable_caching)
     socketio.init_app(
         app,
         async_mode="gevent",
@@ -55,6 +57,12 @@ def create_app(settings: Settings, partners: Partners) -> APIFlask:
         app.register_blueprint(blueprint)
     app.cli.add_command(ops_group)
     return app
+
+
+def disable_caching(response: Response) -> Response:
+    """The HTTP caches of iOS and Android would keep responses on disk after sign-out."""
+    response.headers["Cache-Control"] = "no-store"
+    return response
 
 
 def configure_database(app: APIFlask, settings: Settings) -> None:

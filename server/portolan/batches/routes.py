@@ -1,3 +1,4 @@
+from urllib.parse import unquote
 from uuid import UUID
 
 from apiflask import APIBlueprint
@@ -61,9 +62,9 @@ def create_batch(body: BatchRequest) -> BatchPreview:
 @blueprint.output(BatchPreview)
 def import_batch(body: CsvUpload) -> BatchPreview:
     """Save a CSV file as a draft. Nothing is paid, and no supplier is saved or changed."""
-    batch = service.import_batch(
-        get_current_user_id(), body.file.filename or "", body.file.read()
-    )
+    # React Native percent-encodes the name of an uploaded file.
+    file_name = unquote(body.file.filename or "")
+    batch = service.import_batch(get_current_user_id(), file_name, body.file.read())
     db.session.commit()
     return build_preview(batch)
 

@@ -31,10 +31,7 @@ blueprint = APIBlueprint("statements", __name__, tag="Statements")
 def build_file_response(
     body: bytes | Iterator[bytes], file_name: str, mime_type: str
 ) -> Response:
-    headers = {
-        "Content-Disposition": f'attachment; filename="{file_name}"',
-        "Cache-Control": "no-store",
-    }
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
     return Response(body, mimetype=mime_type, headers=headers)
 
 

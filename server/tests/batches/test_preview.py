@@ -1,3 +1,5 @@
+import io
+
 import pytest
 
 from tests.support.batches import (
@@ -185,3 +187,12 @@ def test_filled_template_is_accepted(member):
 def test_unreadable_file_stores_no_batch(member, content, expected_code):
     assert upload_file(member.client, content).json["code"] == expected_code
     assert member.client.get("/batches").json["items"] == []
+
+
+def test_percent_encoded_file_name_is_listed_decoded(member):
+    upload = (io.BytesIO(build_csv([SEPA_ROW])), "Zahlungen%20M%C3%A4rz.csv")
+
+    member.client.post("/batches/preview", data={"file": upload})
+
+    [batch] = member.client.get("/batches").json["items"]
+    assert batch["fileName"] == "Zahlungen März.csv"
