@@ -70,6 +70,7 @@ const baseConfig: ExpoConfig = {
       backgroundImage: './assets/adaptive-icon-background.png',
     },
     // Libraries and the project template declare these, and the app uses none of them.
+    // WRITE_EXTERNAL_STORAGE stays, because the ID photo's camera needs it up to Android 9.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
@@ -96,7 +97,11 @@ const baseConfig: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE }],
-    ['expo-localization', { supportedLocales: ['en', 'de', 'es'] }],
+    [
+      'expo-localization',
+      // Android would otherwise mirror the English layout on a phone set to Arabic or Hebrew.
+      { supportedLocales: ['en', 'de', 'es'], supportsRTL: false },
+    ],
     ['expo-secure-store', { faceIDPermission: FACE_ID_USAGE }],
     [
       'expo-splash-screen',
