@@ -1,13 +1,6 @@
 /* global beforeEach, jest */
 require('react-native-gesture-handler/jestSetup');
 
-jest.mock('react-native-worklets', () =>
-  require('react-native-worklets/lib/module/mock'),
-);
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
 // jest-expo's mock returns only zeros.
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
@@ -25,6 +18,9 @@ jest.mock(
 // FlashList's Jest setup mocks layout measurement, but in 2.0.2 it also replaces FlashList with undefined.
 require('@shopify/flash-list/jestSetup');
 jest.dontMock('@shopify/flash-list');
+
+// The library's own cleanup first yields to timers, whose updates would then happen outside act().
+afterEach(() => require('@testing-library/react-native').cleanupAsync());
 
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 20_000,
