@@ -14,7 +14,7 @@ from portolan.partners.fiat import (
     PayeeCheckResult,
     TransferPriceRequest,
 )
-from portolan.partners.http import PartnerUnavailableError
+from portolan.partners.http import PartnerError
 from portolan.partners.registry import get_partners
 from portolan.quotes.builder import QuoteContext, apply_capability, apply_partner_price
 from portolan.quotes.models import Quote
@@ -84,7 +84,7 @@ def check_payee_names(quotes: Sequence[Quote]) -> dict[Quote, PayeeCheck]:
         checks = get_partners().fiat.check_payees(
             [Party.model_validate(quote.counterparty) for quote in local_quotes]
         )
-    except PartnerUnavailableError:
+    except PartnerError:
         return dict.fromkeys(
             local_quotes, PayeeCheck(result=PayeeCheckResult.NOT_POSSIBLE)
         )

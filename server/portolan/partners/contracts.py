@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from typing import Any
 
 import eth_abi.abi
+from eth_abi.exceptions import DecodingError
 from eth_utils.address import to_checksum_address
 from eth_utils.crypto import keccak
 
-from portolan.partners.chain import BlockId, Call, ChainClient, Log
+from portolan.partners.chain import BlockId, Call, CallRevertedError, ChainClient, Log
 
 TRANSFER_TOPIC = f"0x{keccak(text='Transfer(address,address,uint256)').hex()}"
 MAX_TOPIC_COUNT = 500
@@ -28,7 +29,10 @@ def read_values(
     block_id: BlockId = "latest",
 ) -> list[Any]:
     results = chain.read_contracts(calls, block_id)
-    return [eth_abi.abi.decode([abi_type], result)[0] for result in results]
+    try:
+        return [eth_abi.abi.decode([abi_type], result)[0] for result in results]
+    except DecodingError as error:
+        raise CallRevertedError(f"a call returned no abi_type={abi_type}") from error
 
 
 def read_integer(chain: ChainClient, call: Call, block_id: BlockId = "latest") -> int:

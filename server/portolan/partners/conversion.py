@@ -1,14 +1,16 @@
 """The partner that converts between currencies, crypto assets and networks."""
 
 from enum import StrEnum, auto
-from typing import Protocol
+from typing import Annotated, Protocol
 from uuid import UUID
 
-from pydantic import AwareDatetime
+from pydantic import AwareDatetime, StringConstraints
 
 from portolan.core.schemas import StrictAmount
 from portolan.partners.fiat import VoidRequest
 from portolan.partners.http import PartnerClient, PartnerModel, Price
+
+TxHash = Annotated[str, StringConstraints(to_lower=True)]
 
 
 class ConversionPriceRequest(PartnerModel):
@@ -49,9 +51,9 @@ class Order(PartnerModel):
     funding_deadline: AwareDatetime | None = None
     sender_address: str | None = None
     """The address from which an on-chain payout or refund comes."""
-    payout_tx_hash: str | None = None
+    payout_tx_hash: TxHash | None = None
     """Readable before the partner broadcasts it, like refund_tx_hash."""
-    refund_tx_hash: str | None = None
+    refund_tx_hash: TxHash | None = None
 
 
 class ConversionPartner(Protocol):

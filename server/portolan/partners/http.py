@@ -3,7 +3,7 @@
 from typing import TypeVar
 
 import httpx
-from pydantic import AwareDatetime, BaseModel, ConfigDict
+from pydantic import AwareDatetime, BaseModel, ConfigDict, ValidationError
 from pydantic.alias_generators import to_camel
 
 from portolan.core.errors import ApiError
@@ -12,14 +12,18 @@ from portolan.core.schemas import StrictAmount
 TIMEOUT_SECONDS = 5
 
 
-class PartnerUnavailableError(ApiError):
+class PartnerError(ApiError):
+    """A call to a partner did not succeed."""
+
+
+class PartnerUnavailableError(PartnerError):
     """The outcome of the call is unknown. Repeat it with the same key."""
 
     status_code = 503
     code = "partner_unavailable"
 
 
-class PartnerRejectedError(ApiError):
+class PartnerRejectedError(PartnerError):
     """The partner refused this call. An earlier call with the same key may have succeeded."""
 
     code = "partner_rejected"
@@ -40,6 +44,10 @@ class PartnerModel(BaseModel):
         # A logged validation error must not contain an account number.
         hide_input_in_errors=True,
     )
+
+
+class Rejection(PartnerModel):
+    code: str
 
 
 class Price(PartnerModel):
@@ -72,14 +80,21 @@ class PartnerClient:
         json = body.model_dump(mode="json") if body else None
         try:
             response = self.http_client.request(method, path, json=json, params=params)
-        except httpx.TransportError as error:
+            return parse_response(response, response_type)
+        except (httpx.RequestError, ValidationError) as error:
             raise PartnerUnavailableError(
                 f"{method} {path} raised {type(error).__name__}"
             ) from error
-        if response.status_code == httpx.codes.UNPROCESSABLE_ENTITY:
-            raise PartnerRejectedError(response.json()["code"])
-        if not response.is_success:
-            raise PartnerUnavailableError(
-                f"{method} {path} returned status={response.status_code}"
-            )
-        return response_type.model_validate_json(response.content)
+
+
+def parse_response(
+    response: httpx.Response, response_type: type[ResponseT]
+) -> ResponseT:
+    if response.status_code == httpx.codes.UNPROCESSABLE_ENTITY:
+        raise PartnerRejectedError(Rejection.model_validate_json(response.content).code)
+    if not response.is_success:
+        request = response.request
+        raise PartnerUnavailableError(
+            f"{request.method} {request.url.path} returned status={response.status_code}"
+        )
+    return response_type.model_validate_json(response.content)

@@ -17,7 +17,7 @@ from portolan.core.money import ZERO
 from portolan.ledger.models import LedgerAccount, LedgerEntry
 from portolan.partners.conversion import OrderStatus
 from portolan.partners.fiat import TransferStatus
-from portolan.partners.http import PartnerRejectedError, PartnerUnavailableError
+from portolan.partners.http import PartnerError
 from portolan.partners.registry import get_partners
 from portolan.reconciliation.schemas import Check, Discrepancy, Finding, SkippedCheck
 from portolan.transactions.models import (
@@ -81,7 +81,7 @@ def check_account(account: AccountSnapshot) -> Finding | None:
     for _ in range(ATTEMPT_COUNT):
         try:
             discrepancy = find_discrepancy(account)
-        except (PartnerUnavailableError, PartnerRejectedError) as error:
+        except PartnerError as error:
             reason = str(error)
             continue
         if discrepancy is None:

@@ -3,7 +3,6 @@
 import re
 from uuid import uuid4
 
-from eth_abi.exceptions import DecodingError
 from eth_utils.address import to_checksum_address
 from sqlalchemy import select
 
@@ -61,7 +60,7 @@ def fetch_assets(request: VaultRequest) -> tuple[Asset, Asset]:
             "string",
         )
         decimals = read_integer(chain, encode_call(contract, "decimals()"))
-    except (CallRevertedError, DecodingError) as error:
+    except CallRevertedError as error:
         raise FieldError(
             "contract",
             "invalid",

@@ -1,7 +1,5 @@
 """Checks that a network's RPC URL serves the chain and the tokens that are listed for it."""
 
-from eth_abi.exceptions import DecodingError
-
 from portolan.assets.models import Asset
 from portolan.assets.networks import Network, get_asset_network
 from portolan.core.errors import ApiError
@@ -30,7 +28,7 @@ def check_token(asset: Asset) -> None:
         raise NetworkMismatchError(f"{description} has no code")
     try:
         decimals = read_integer(chain, encode_call(asset.contract, "decimals()"))
-    except (CallRevertedError, DecodingError) as error:
+    except CallRevertedError as error:
         raise NetworkMismatchError(f"{description} has no decimals()") from error
     if decimals != asset.decimals:
         raise NetworkMismatchError(

@@ -1,11 +1,14 @@
 from datetime import UTC, datetime, timedelta
 from decimal import Decimal
+from unittest.mock import patch
 
 import pytest
 import time_machine
 from sqlalchemy import select
 
 from portolan.core.database import db
+from portolan.partners.http import PartnerRejectedError, PartnerUnavailableError
+from portolan.partners.registry import get_partners
 from portolan.quotes.models import Quote
 from tests.support.auth import create_client
 from tests.support.factories import (
@@ -116,6 +119,14 @@ def test_close_payee_match_includes_the_actual_name(member):
 
     assert payee_check["result"] == "close_match"
     assert payee_check["actualName"].startswith("Linden")
+
+
+@pytest.mark.parametrize("error_type", [PartnerUnavailableError, PartnerRejectedError])
+def test_failed_payee_check_does_not_block_the_quote(member, supplier, error_type):
+    with patch.object(get_partners().fiat, "check_payees", side_effect=error_type("")):
+        quote = create_quote(member.client, supplier)
+
+    assert quote["payeeCheck"]["result"] == "not_possible"
 
 
 def test_stale_price_blocks_a_cross_currency_quote(member, swift_supplier):
