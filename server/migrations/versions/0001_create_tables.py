@@ -51,6 +51,11 @@ def upgrade() -> None:
         sa.Column("network", sa.Text(), nullable=False),
         sa.Column("block_number", sa.BigInteger(), nullable=False),
         sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "deferred_transfers",
+            postgresql.JSONB(astext_type=sa.Text()),
+            nullable=False,
+        ),
         sa.PrimaryKeyConstraint("network", name=op.f("pk_network_cursors")),
     )
     op.create_table(

@@ -1,8 +1,10 @@
 """Recognizes the partner's payouts and refunds among finalized transfers."""
 
+import logging
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Select, select, union
@@ -17,11 +19,14 @@ from portolan.conversions.settlement import (
 )
 from portolan.core.database import db
 from portolan.partners.conversion import Order
+from portolan.partners.http import PartnerError
 from portolan.partners.registry import get_partners
 from portolan.transactions.models import Channel, Transaction
 from portolan.users.models import User
 from portolan.wallets.models import Wallet
 from portolan.wallets.transfers import Transfer, build_transfer_transaction
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -31,6 +36,12 @@ class OrderMatch:
     is_refund: bool
     partner_order: Order | None
     """Set if the stored order did not have the hash yet."""
+
+
+class MatchResult(NamedTuple):
+    matches: dict[Transfer, OrderMatch]
+    deferred_transfers: list[Transfer]
+    """The candidates of orders whose hash could not be read from the partner."""
 
 
 def select_open_orders(
@@ -62,71 +73,100 @@ def list_payout_addresses(asset_ids: Iterable[str]) -> set[str]:
     )
 
 
-def match_transfers(transfers: Sequence[Transfer]) -> dict[Transfer, OrderMatch]:
-    """Match each transfer to at most one order. May call the partner, so it takes no lock."""
+def match_transfers(
+    transfers: Sequence[Transfer], recipients: Iterable[str]
+) -> MatchResult:
+    """Match each transfer to at most one order. May call the partner, so it takes no lock.
+
+    recipients holds every address that was paid in the same blocks, because a deposit that
+    is not posted yet can reopen the order of a deposit address.
+    """
+    candidates = find_candidates(transfers, recipients)
+    # A transfer can be final before the webhook with its hash, or its replacement's, arrives.
+    outdated_ids = [
+        order.id
+        for order in candidates
+        if not match_order(order, None, candidates[order])
+    ]
+    partner_orders = fetch_partner_orders(outdated_ids)
+    unread_ids = set(outdated_ids) - partner_orders.keys()
+
+    matches: dict[Transfer, OrderMatch] = {}
+    unidentified: set[Transfer] = set()
+    for order in candidates:
+        unmatched = [item for item in candidates[order] if item not in matches]
+        if order.id in unread_ids:
+            unidentified.update(unmatched)
+        else:
+            matches |= match_order(order, partner_orders.get(order.id), unmatched)
+    return MatchResult(
+        matches,
+        [item for item in transfers if item in unidentified and item not in matches],
+    )
+
+
+def find_candidates(
+    transfers: Sequence[Transfer], recipients: Iterable[str]
+) -> dict[ConversionOrder, list[Transfer]]:
+    """Return, by open order, the transfers that resemble its payout or its refund."""
     if not transfers:
         return {}
-    unmatched: defaultdict[str, list[Transfer]] = defaultdict(list)
+    by_recipient: defaultdict[str, list[Transfer]] = defaultdict(list)
     for transfer in transfers:
-        unmatched[transfer.recipient].append(transfer)
-    matches = {}
-    for order in db.session.scalars(select_open_orders(list(unmatched))).all():
-        payouts = [
-            item
-            for item in unmatched[order.destination]
-            if resembles_payout(order, item)
-        ]
-        refunds = [
-            item for item in unmatched[order.source] if resembles_refund(order, item)
-        ]
-        if result := match_order(order, payouts, refunds):
-            transfer, match = result
-            matches[transfer] = match
-            unmatched[transfer.recipient].remove(transfer)
-    return matches
+        by_recipient[transfer.recipient].append(transfer)
+    candidates: defaultdict[ConversionOrder, list[Transfer]] = defaultdict(list)
+    for order in db.session.scalars(select_open_orders(recipients)).all():
+        for address in {order.destination, order.source}:
+            for transfer in by_recipient[address]:
+                if resembles_payout(order, transfer) or resembles_refund(
+                    order, transfer
+                ):
+                    candidates[order].append(transfer)
+    return candidates
+
+
+def fetch_partner_orders(order_ids: Iterable[UUID]) -> dict[UUID, Order]:
+    """Stop at the first failure, because each further call could take a whole timeout."""
+    partner_orders = {}
+    for order_id in order_ids:
+        try:
+            partner_orders[order_id] = get_partners().conversion.get_order(order_id)
+        except PartnerError as error:
+            logger.warning("cannot read order_id=%s: %s", order_id, error)
+            break
+    return partner_orders
 
 
 def resembles_payout(order: ConversionOrder, transfer: Transfer) -> bool:
     transaction = order.transaction
     return (
-        transfer.asset_id == transaction.currency_out
+        transfer.recipient == order.destination
+        and transfer.asset_id == transaction.currency_out
         and transfer.amount == transaction.amount_out
     )
 
 
 def resembles_refund(order: ConversionOrder, transfer: Transfer) -> bool:
     return (
-        transfer.asset_id == order.transaction.currency
+        transfer.recipient == order.source
+        and transfer.asset_id == order.transaction.currency
         and transfer.sender.lower() == (order.sender_address or "").lower()
     )
 
 
 def match_order(
-    order: ConversionOrder, payouts: list[Transfer], refunds: list[Transfer]
-) -> tuple[Transfer, OrderMatch] | None:
-    """Return the candidate whose hash the partner reports for order."""
-    payout_tx_hash, refund_tx_hash = (
-        order.transaction.payout_tx_hash,
-        order.refund_tx_hash,
-    )
-    partner_order = None
-    # A transfer can be final before its webhook arrives.
-    if (payouts or refunds) and not (payout_tx_hash or refund_tx_hash):
-        partner_order = get_partners().conversion.get_order(order.id)
-        payout_tx_hash, refund_tx_hash = (
-            partner_order.payout_tx_hash,
-            partner_order.refund_tx_hash,
-        )
+    order: ConversionOrder, partner_order: Order | None, candidates: Sequence[Transfer]
+) -> dict[Transfer, OrderMatch]:
+    """Match the first of candidates that has the hash which the partner reports for order."""
+    payout_tx_hash = (partner_order or order.transaction).payout_tx_hash
     is_refund = payout_tx_hash is None
-    tx_hash, candidates = (
-        (refund_tx_hash, refunds) if is_refund else (payout_tx_hash, payouts)
-    )
+    tx_hash = payout_tx_hash or (partner_order or order).refund_tx_hash
+    resembles_leg = resembles_refund if is_refund else resembles_payout
     for transfer in candidates:
-        if transfer.tx_hash == tx_hash:
-            return transfer, OrderMatch(
-                order.id, order.transaction.user_id, is_refund, partner_order
-            )
-    return None
+        if transfer.tx_hash == tx_hash and resembles_leg(order, transfer):
+            user_id = order.transaction.user_id
+            return {transfer: OrderMatch(order.id, user_id, is_refund, partner_order)}
+    return {}
 
 
 def record_match(

@@ -46,3 +46,7 @@ class ConversionOrder(Base):
     transaction: Mapped[Transaction] = relationship(
         foreign_keys=id, lazy="joined", innerjoin=True
     )
+
+    @property
+    def has_partner_tx_hash(self) -> bool:
+        return bool(self.transaction.payout_tx_hash or self.refund_tx_hash)

@@ -14,14 +14,8 @@ from portolan.transactions.models import Transaction, TransactionStatus
 def poll_conversions() -> None:
     """Find the outcomes whose webhook never arrived. The indexer follows known hashes."""
     orders = db.session.scalars(select_open_orders().where(ConversionOrder.is_accepted))
-    fan_out_handler(
-        sync_conversion,
-        [
-            order.id
-            for order in orders
-            if not (order.transaction.payout_tx_hash or order.refund_tx_hash)
-        ],
-    )
+    order_ids = [order.id for order in orders if not order.has_partner_tx_hash]
+    fan_out_handler(sync_conversion, order_ids)
 
 
 @shared_task

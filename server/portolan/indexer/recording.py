@@ -14,8 +14,9 @@ from portolan.indexer.steps import fail_step, record_step
 from portolan.ledger.models import EntryType
 from portolan.ledger.service import get_ledger_account, post_ledger_entries
 from portolan.transactions.models import Direction, Transaction, TransactionStatus
-from portolan.transactions.postings import post_debit, post_network_fee
-from portolan.transactions.service import add_incoming_transaction, add_transaction
+from portolan.transactions.notifications import notify_received
+from portolan.transactions.postings import post_credit, post_debit, post_network_fee
+from portolan.transactions.service import add_transaction
 from portolan.users.models import User
 from portolan.vaults.positions import update_position
 from portolan.vaults.settlement import add_external_vault_transaction
@@ -31,7 +32,7 @@ def record_outgoing(
     """Post what the wallet sent and its gas, and return the remaining transfers."""
     transfers = event.transfers
     external_execution = None
-    if event.execution and event.execution.transaction.sender == wallet.address:
+    if event.execution and event.sender == wallet.address:
         step = find_pending_step(wallet, network, event.execution.transaction.nonce)
         if step and build_step_call(step) == event.execution.transaction.call:
             step_transfers = record_step(user, step, event.execution, transfers)
@@ -70,7 +71,9 @@ def record_event(
         if match and record_match(user, wallet, transfer, match):
             continue
         if wallet and transfer.recipient == wallet.address:
-            add_external_transaction(user, build_transfer_transaction(wallet, transfer))
+            add_external_transaction(
+                user, wallet, build_transfer_transaction(wallet, transfer)
+            )
 
 
 def find_pending_step(wallet: Wallet, network: Network, nonce: int) -> Step | None:
@@ -86,19 +89,24 @@ def find_pending_step(wallet: Wallet, network: Network, nonce: int) -> Step | No
 
 def add_external_send(user: User, wallet: Wallet, transfer: Transfer) -> Transaction:
     transaction = build_transfer_transaction(wallet, transfer)
-    add_external_transaction(user, transaction)
+    add_external_transaction(user, wallet, transaction)
     link_external_deposit(transaction, transfer.recipient)
     return transaction
 
 
-def add_external_transaction(user: User, transaction: Transaction) -> None:
+def add_external_transaction(
+    user: User, wallet: Wallet, transaction: Transaction
+) -> None:
     """Store and post a completed movement that was not started here."""
     account = get_ledger_account(user.id, transaction.account_id)
+    add_transaction(user, transaction, TransactionStatus.COMPLETED)
     if transaction.direction is Direction.IN:
-        add_incoming_transaction(user, transaction)
+        post_credit(user, transaction)
         update_position(account, transaction.amount)
+        # A watched address can be an exchange's, whose transfers would fill the outbox.
+        if wallet.proven_at:
+            notify_received(user, transaction)
     else:
-        add_transaction(user, transaction, TransactionStatus.COMPLETED)
         post_debit(user, transaction)
         update_position(account, -transaction.amount)
 

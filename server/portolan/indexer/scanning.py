@@ -34,14 +34,18 @@ class ChainEvent:
     transfers: list[Transfer] = field(default_factory=list)
 
     @property
+    def sender(self) -> str | None:
+        return self.execution.transaction.sender if self.execution else None
+
+    @property
     def addresses(self) -> set[str]:
         addresses = {
             address
             for item in self.transfers
             for address in (item.sender, item.recipient)
         }
-        if self.execution:
-            addresses.add(self.execution.transaction.sender)
+        if self.sender:
+            addresses.add(self.sender)
         return addresses
 
     def add_transfer(self, transfer: Transfer) -> None:

@@ -1,7 +1,7 @@
 """Advances a network's cursor: reads the chain, then posts, in one database transaction."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from uuid import UUID
@@ -11,6 +11,7 @@ from sqlalchemy import func, select
 from portolan.assets.models import Asset
 from portolan.assets.networks import Network, get_enabled_networks
 from portolan.conversions.matching import (
+    MatchResult,
     OrderMatch,
     list_payout_addresses,
     match_transfers,
@@ -23,6 +24,7 @@ from portolan.indexer.balances import (
     get_ledger_balances,
     post_remainders,
 )
+from portolan.indexer.deferred import deserialize_transfers, serialize_transfers
 from portolan.indexer.recording import record_event
 from portolan.indexer.scanning import ChainEvent, scan_blocks
 from portolan.indexer.steps import fail_step
@@ -64,7 +66,7 @@ def index_network(network_id: str) -> None:
     network = get_enabled_networks()[network_id]
     last_number = min(finalized_number, cursor.block_number + network.max_log_range)
     is_caught_up = last_number == finalized_number
-    index_blocks(network, range(cursor.block_number + 1, last_number + 1), is_caught_up)
+    index_blocks(network, cursor, last_number, is_caught_up)
     cursor.block_number = last_number
     if is_caught_up:
         cursor.synced_at = get_now()
@@ -72,7 +74,10 @@ def index_network(network_id: str) -> None:
         enqueue_message(index_network, network_id)
 
 
-def index_blocks(network: Network, block_numbers: range, is_caught_up: bool) -> None:
+def index_blocks(
+    network: Network, cursor: NetworkCursor, last_number: int, is_caught_up: bool
+) -> None:
+    block_numbers = range(cursor.block_number + 1, last_number + 1)
     assets = db.session.scalars(select(Asset).where(Asset.network == network.id)).all()
     statement = select(Wallet).where(Wallet.removed_at.is_(None))
     if not block_numbers:
@@ -84,32 +89,57 @@ def index_blocks(network: Network, block_numbers: range, is_caught_up: bool) -> 
         return
     check_chain_id(network)
 
-    changes = collect_events(network, block_numbers, assets, wallets)
+    changes: defaultdict[UUID, UserChanges] = defaultdict(UserChanges)
+    deferred_transfers = deserialize_transfers(cursor.deferred_transfers)
+    if block_numbers:
+        addresses = {wallet.address for wallet in wallets}
+        addresses |= list_payout_addresses([asset.id for asset in assets])
+        events = [ChainEvent(transfers=[item]) for item in deferred_transfers]
+        events += scan_blocks(network, block_numbers, assets, list(addresses))
+        matches, deferred_transfers = match_events(events, wallets)
+        remove_transfers(events, set(deferred_transfers))
+        collect_events(changes, events, matches, wallets)
+        cursor.deferred_transfers = serialize_transfers(deferred_transfers)
     # Nodes prune old state, so balances and nonces are read only at the finalized block.
     if is_caught_up:
-        collect_balances(changes, network, block_numbers.stop - 1, assets, wallets)
-        collect_used_nonces(changes, network, block_numbers.stop - 1)
+        balances = fetch_wallet_balances(
+            wallets, assets, last_number, deferred_transfers
+        )
+        collect_balances(changes, network, balances)
+        collect_used_nonces(changes, network, last_number)
 
     wallets_by_user = {wallet.user_id: wallet for wallet in wallets}
     for user_id in sorted(changes):
         post_changes(user_id, wallets_by_user.get(user_id), network, changes[user_id])
 
 
+def match_events(
+    events: Sequence[ChainEvent], wallets: Sequence[Wallet]
+) -> MatchResult:
+    """Skip what a user signed. It is not the partner's, and deferring it would fail its step."""
+    proven_addresses = {wallet.address for wallet in wallets if wallet.proven_at}
+    other_events = [event for event in events if event.sender not in proven_addresses]
+    return match_transfers(
+        [item for event in other_events for item in event.transfers],
+        recipients={item.recipient for event in events for item in event.transfers},
+    )
+
+
+def remove_transfers(events: Sequence[ChainEvent], transfers: set[Transfer]) -> None:
+    for event in events:
+        event.transfers = [item for item in event.transfers if item not in transfers]
+
+
 def collect_events(
-    network: Network,
-    block_numbers: range,
-    assets: Sequence[Asset],
+    changes: defaultdict[UUID, UserChanges],
+    events: Sequence[ChainEvent],
+    matches: Mapping[Transfer, OrderMatch],
     wallets: Sequence[Wallet],
-) -> defaultdict[UUID, UserChanges]:
+) -> None:
     user_ids: defaultdict[str, set[UUID]] = defaultdict(set)
     for wallet in wallets:
         user_ids[wallet.address].add(wallet.user_id)
-    addresses = user_ids.keys() | list_payout_addresses([asset.id for asset in assets])
-    events = scan_blocks(network, block_numbers, assets, list(addresses))
-
-    changes: defaultdict[UUID, UserChanges] = defaultdict(UserChanges)
-    transfers = [transfer for event in events for transfer in event.transfers]
-    for transfer, match in match_transfers(transfers).items():
+    for transfer, match in matches.items():
         changes[match.user_id].matches[transfer] = match
         user_ids[transfer.recipient].add(match.user_id)
     for event in events:
@@ -117,24 +147,18 @@ def collect_events(
             user_id for address in event.addresses for user_id in user_ids[address]
         }:
             changes[user_id].events.append(event)
-    return changes
 
 
 def collect_balances(
     changes: defaultdict[UUID, UserChanges],
     network: Network,
-    block_number: int,
-    assets: Sequence[Asset],
-    wallets: Sequence[Wallet],
+    chain_balances: Mapping[UUID, dict[str, Decimal]],
 ) -> None:
-    """Add the chain's balances, except for idle wallets, whose users then need no lock."""
+    """Add chain_balances, except for idle wallets, whose users then need no lock."""
     gas_balances = get_ledger_balances(network.gas_asset_id)
-    for user_id, balances in fetch_wallet_balances(
-        wallets, assets, block_number
-    ).items():
-        if user_id in changes or balances != {
-            network.gas_asset_id: gas_balances.get(user_id)
-        }:
+    for user_id, balances in chain_balances.items():
+        idle_balances = {network.gas_asset_id: gas_balances.get(user_id)}
+        if user_id in changes or balances != idle_balances:
             changes[user_id].chain_balances = balances
 
 

@@ -8,6 +8,7 @@ from portolan.assets.models import Asset
 from portolan.assets.networks import get_enabled_networks
 from portolan.core.database import db
 from portolan.indexer.balances import fetch_chain_balances
+from portolan.indexer.deferred import deserialize_transfers
 from portolan.ledger.models import AccountStatus, LedgerAccount
 from portolan.partners.chain import CallRevertedError, ChainUnavailableError
 from portolan.reconciliation.schemas import Check, Discrepancy, Finding, SkippedCheck
@@ -37,6 +38,7 @@ def check_asset(asset: Asset) -> Iterator[Discrepancy]:
             LedgerAccount.id.label("account_id"),
             func.coalesce(LedgerAccount.balance, 0).label("balance"),
             NetworkCursor.block_number,
+            NetworkCursor.deferred_transfers,
         )
         .join_from(Wallet, NetworkCursor, NetworkCursor.network == asset.network)
         .outerjoin(LedgerAccount, is_wallet_account)
@@ -49,7 +51,10 @@ def check_asset(asset: Asset) -> Iterator[Discrepancy]:
         return
     block_number = rows[0].block_number
     addresses = list({row.address for row in rows})
-    chain_balances = fetch_chain_balances(asset, addresses, block_number)
+    deferred_transfers = deserialize_transfers(rows[0].deferred_transfers)
+    chain_balances = fetch_chain_balances(
+        asset, addresses, block_number, deferred_transfers
+    )
     for row in rows:
         if chain_balances[row.address] != row.balance:
             yield Discrepancy(

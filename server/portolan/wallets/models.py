@@ -1,9 +1,11 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from portolan.assets.models import Asset
@@ -71,6 +73,10 @@ class NetworkCursor(Base):
     block_number: Mapped[int] = mapped_column(BigInteger)
     synced_at: Mapped[datetime]
     """When block_number was last the newest finalized block."""
+    deferred_transfers: Mapped[list[dict[str, Any]]] = mapped_column(
+        JSONB, default=list
+    )
+    """The transfers up to block_number that are not posted yet. See indexer.deferred."""
 
 
 class StepAction(StrEnum):

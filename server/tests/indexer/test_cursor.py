@@ -8,6 +8,7 @@ from portolan.outbox.tasks import run_handler
 from portolan.partners.chain import ChainUnavailableError
 from portolan.wallets.verification import NetworkMismatchError
 from tests.support.concurrency import run_concurrently
+from tests.support.vaults import add_vault
 from tests.support.wallets import (
     create_wallet_member,
     fetch_activity,
@@ -109,3 +110,11 @@ def test_rpc_url_of_another_chain_is_not_indexed(owner, chains, settings, monkey
 
     with pytest.raises(NetworkMismatchError):
         index_one_network("base")
+
+
+def test_vault_without_a_readable_balance_does_not_stop_the_indexer(owner, chains):
+    chains["base"].call_rpc("anvil_setCode", add_vault()["contract"], "0x00")
+
+    member = create_wallet_member({"USDC:base": "70"})
+
+    assert fetch_spendable_balance(member, "USDC:base") == 70

@@ -142,3 +142,15 @@ def test_transfer_right_after_connecting_is_not_part_of_the_opening_balance(chai
 
     assert [row["amount"] for row in fetch_activity(member)] == ["5.000000"]
     assert fetch_spendable_balance(member, "USDC:base") == 75
+
+
+def test_incoming_transfer_is_mailed_to_the_owner_but_not_to_a_watcher(
+    owner, chains, sent_mail
+):
+    watcher = create_crypto_member(eur_balance=None)
+    watcher.client.post("/wallet/watch-only", json={"address": owner.address})
+
+    chains["base"].send_asset(owner.address, "USDC", "5")
+    finalize_and_index()
+
+    assert [message.recipients for message in sent_mail] == [[owner.user.email]]
