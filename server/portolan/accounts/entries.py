@@ -67,9 +67,9 @@ def post_entry(user: User, account: FiatAccount, entry: AccountEntry) -> None:
 
 
 def build_transaction(account: FiatAccount, entry: AccountEntry) -> Transaction:
-    amount = validate_amount(entry.amount, account.ledger_account.asset, "amount")
-    sender = Counterparty.model_validate(entry.sender)
-    sender.name = clean_text(entry.sender.name)
+    asset = account.ledger_account.asset
+    amount = validate_amount(entry.amount.normalize(), asset, "amount")
+    sender = Counterparty.model_validate(entry.sender).to_snapshot()
     return Transaction(
         kind=TransactionKind.INCOMING,
         direction=Direction.IN,
@@ -80,7 +80,7 @@ def build_transaction(account: FiatAccount, entry: AccountEntry) -> Transaction:
         currency=account.currency,
         amount_out=amount,
         currency_out=account.currency,
-        counterparty=sender.to_snapshot(),
+        counterparty={field: clean_text(value) for field, value in sender.items()},
         reference=clean_text(entry.reference),
         external_id=get_external_id(entry),
     )

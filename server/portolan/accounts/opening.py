@@ -20,23 +20,28 @@ from portolan.users.service import get_user, lock_user
 def request_missing_accounts(user: User) -> None:
     if user.kyc_status is not KycStatus.VERIFIED:
         return
-    accounts = get_open_accounts(user.id)
-    for capability in list_capabilities(user.id):
-        is_bank_rail = capability.rail.type is not RailType.CRYPTO
-        if (
-            is_bank_rail
-            and capability.is_incoming
-            and capability.currency not in accounts
-        ):
-            enqueue_message(
-                open_fiat_account, user.id, capability.currency, capability.rail_code
-            )
+    currencies = set(get_open_accounts(user.id))
+    capabilities = [
+        item
+        for item in list_capabilities(user.id)
+        if item.is_incoming and item.rail.type is not RailType.CRYPTO
+    ]
+    # A currency has one account. A local rail has priority, because it needs an IBAN.
+    capabilities.sort(key=lambda item: item.rail.type is not RailType.LOCAL)
+    for item in capabilities:
+        if item.currency not in currencies:
+            currencies.add(item.currency)
+            enqueue_message(open_fiat_account, user.id, item.currency, item.rail_code)
+
+
+def is_account_needed(user: User, currency: str) -> bool:
+    return not user.deleted_at and currency not in get_open_accounts(user.id)
 
 
 @register_handler
 def open_fiat_account(user_id: UUID, currency: str, rail: str) -> None:
     user = get_user(user_id)
-    if user.deleted_at:
+    if not is_account_needed(user, currency):
         return
     holder = Party(
         name=user.holder_name,
@@ -49,8 +54,7 @@ def open_fiat_account(user_id: UUID, currency: str, rail: str) -> None:
         AccountRequest(holder=holder, currency=currency, rail=rail),
     )
 
-    lock_user(user_id)
-    if user.deleted_at or currency in get_open_accounts(user_id):
+    if not is_account_needed(lock_user(user_id), currency):
         return
     db.session.add(
         FiatAccount(

@@ -1,5 +1,6 @@
 """Plain-text mail, sent by SMTP through the outbox."""
 
+import logging
 import smtplib
 import ssl
 
@@ -9,7 +10,10 @@ from flask_mail import Connection, Mail, Message
 from portolan.core.encryption import get_cipher
 from portolan.outbox.service import enqueue_message, register_handler
 
+logger = logging.getLogger(__name__)
+
 SMTP_TIMEOUT_SECONDS = 20
+MIN_PERMANENT_ERROR_CODE = 500
 
 mail = Mail()
 
@@ -38,4 +42,11 @@ def enqueue_mail(recipient: str, subject: str, text: str) -> None:
 def send_mail(recipient: str, subject: str, encrypted_text: str) -> None:
     text = get_cipher().decrypt(encrypted_text).decode()
     with VerifiedConnection(current_app.extensions["mail"]) as connection:
-        connection.send(Message(subject=subject, recipients=[recipient], body=text))
+        try:
+            connection.send(Message(subject=subject, recipients=[recipient], body=text))
+        except smtplib.SMTPRecipientsRefused as error:
+            [(reply_code, _)] = error.recipients.values()
+            if reply_code < MIN_PERMANENT_ERROR_CODE:
+                raise
+            # The outbox would otherwise retry a mistyped address forever.
+            logger.error("SMTP refused a recipient with reply_code=%s", reply_code)

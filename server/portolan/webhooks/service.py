@@ -1,7 +1,7 @@
 """Webhooks arrive twice, out of order or never, so each one only triggers a read."""
 
 from collections.abc import Callable
-from typing import Any
+from uuid import UUID
 
 from pydantic import BaseModel, ValidationError
 from sqlalchemy.dialects.postgresql import insert
@@ -15,13 +15,12 @@ from portolan.core.database import db
 from portolan.core.errors import ApiError, NotFoundError
 from portolan.core.settings import PartnerSettings, get_settings
 from portolan.kyc.decisions import sync_verification
-from portolan.outbox.service import enqueue_message, handlers, register_handler
+from portolan.outbox.service import enqueue_message, register_handler
 from portolan.webhooks.models import WebhookEvent
 
-# Each handler takes the resource ID and is registered with the outbox.
-EVENT_HANDLERS: dict[tuple[str, str], Callable[[Any], None]] = {
+# The events whose resource ID is a key that this server chose.
+KEY_EVENT_HANDLERS: dict[tuple[str, str], Callable[[UUID], None]] = {
     ("fiat", "transfer.updated"): sync_bank_transfer,
-    ("fiat", "account.updated"): sync_account_entries,
     ("conversion", "order.updated"): sync_conversion,
     ("verification", "verification.updated"): sync_verification,
 }
@@ -80,7 +79,17 @@ def retry_webhook(partner: str, event_id: str) -> WebhookEvent:
 @register_handler
 def process_webhook(partner: str, event_id: str) -> None:
     event = db.session.get_one(WebhookEvent, (partner, event_id))
-    if handler := EVENT_HANDLERS.get((partner, event.type)):
-        # The registered form of the handler converts resource_id to its parameter type.
-        handlers[handler.__name__](event.resource_id)
+    handler = KEY_EVENT_HANDLERS.get((partner, event.type))
+    if handler and (key := parse_key(event.resource_id)):
+        handler(key)
+    elif (partner, event.type) == ("fiat", "account.updated"):
+        sync_account_entries(event.resource_id)
     event.processed_at = get_now()
+
+
+def parse_key(resource_id: str) -> UUID | None:
+    """Return None for a resource that was created elsewhere, such as in the partner's portal."""
+    try:
+        return UUID(resource_id)
+    except ValueError:
+        return None

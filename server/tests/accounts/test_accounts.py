@@ -1,5 +1,7 @@
 import pytest
 
+from portolan.accounts.opening import request_missing_accounts
+from portolan.core.database import db
 from portolan.users.models import KycStatus, UserType
 from tests.support.auth import create_client
 from tests.support.factories import (
@@ -53,6 +55,21 @@ def test_second_rail_in_a_currency_shares_its_account():
     assert [account["incomingRails"] for account in list_accounts(user)] == [
         ["SEPA", "SWIFT"]
     ]
+
+
+@pytest.mark.parametrize("rails", [("SEPA", "SWIFT"), ("SWIFT", "SEPA")])
+def test_two_rails_granted_before_verification_open_one_account_with_an_iban(rails):
+    user = UserFactory(kyc_status=KycStatus.PENDING)
+    for rail in rails:
+        grant_capability(user, rail, "EUR")
+
+    user.kyc_status = KycStatus.VERIFIED
+    request_missing_accounts(user)
+    db.session.commit()
+    process_outbox()
+
+    [account] = list_accounts(user)
+    assert account["iban"] is not None
 
 
 def test_new_currency_and_rail_need_only_commands(member):

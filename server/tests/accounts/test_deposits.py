@@ -1,8 +1,13 @@
 from functools import partial
+from unittest.mock import patch
+
+import pytest
 
 from portolan.accounts.entries import sync_account_entries
 from portolan.accounts.tasks import poll_account_entries
 from portolan.core.database import db
+from portolan.partners.fiat import AccountEntryPage
+from portolan.partners.registry import get_partners
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import get_balance, get_fiat_account, receive_deposit
 from tests.support.ops import run_ops
@@ -34,6 +39,27 @@ def test_concurrent_reads_credit_a_deposit_once(member, sandbox):
     run_concurrently([partial(sync_and_commit, account.partner_ref)] * 8)
 
     assert get_balance(member.user) == 1050
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [{"amount": "50.0000"}, {"sender": {"name": "Marketplace", "city": "Paris\x00"}}],
+    ids=["trailing_zeros", "control_character"],
+)
+def test_unusually_formatted_entry_is_credited(member, fields):
+    entry = {
+        "id": "entry-2",
+        "rail": "SEPA",
+        "amount": "50.00",
+        "sender": {"name": "Marketplace"},
+        "reference": "",
+    }
+    page = AccountEntryPage(items=[entry | fields], has_more=False)
+
+    with patch.object(get_partners().fiat, "list_entries", return_value=page):
+        sync_account_entries(get_fiat_account(member.user).partner_ref)
+
+    assert str(get_balance(member.user)) == "1050.00"
 
 
 def test_swift_from_the_users_own_account_is_credited(member):

@@ -22,6 +22,11 @@ HOST = "127.0.0.1"
 class RecordingHandler:
     def __init__(self):
         self.recipients = []
+        self.recipient_reply = "250 OK"
+
+    async def handle_RCPT(self, server, session, envelope, address, options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.recipients += envelope.rcpt_tos
@@ -91,4 +96,21 @@ def test_mail_stays_queued_for_an_untrusted_server(smtp_handler):
     assert smtp_handler.recipients == []
     assert "SSLCertVerificationError" in db.session.scalar(
         select(OutboxMessage.last_error)
+    )
+
+
+@pytest.mark.parametrize(
+    ("reply", "expected_message_count"),
+    [("550 No such user", 0), ("451 Try again later", 1)],
+)
+def test_only_a_temporarily_refused_recipient_is_retried(
+    smtp_handler, certificate_path, monkeypatch, reply, expected_message_count
+):
+    monkeypatch.setenv("SSL_CERT_FILE", str(certificate_path))
+    smtp_handler.recipient_reply = reply
+
+    send_mail()
+
+    assert (
+        len(db.session.scalars(select(OutboxMessage)).all()) == expected_message_count
     )

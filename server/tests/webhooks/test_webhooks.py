@@ -55,7 +55,12 @@ def test_old_signature_is_refused(anonymous_client):
 
 
 @pytest.mark.parametrize(
-    "body", [BODY, BODY.replace("transfer.updated", "card.issued")]
+    "body",
+    [
+        BODY,
+        BODY.replace(str(UUID(int=1)), "tr_1"),
+        BODY.replace("transfer.updated", "card.issued"),
+    ],
 )
 def test_event_for_an_unknown_resource_or_type_is_not_retried(anonymous_client, body):
     anonymous_client.post(
