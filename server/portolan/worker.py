@@ -12,14 +12,15 @@ from portolan.conversions.tasks import cancel_unfunded_conversions, poll_convers
 from portolan.core.settings import Settings
 from portolan.indexer.tasks import index_networks
 from portolan.kyc.tasks import poll_verifications
-from portolan.outbox.tasks import process_due_messages
+from portolan.outbox.service import handlers
+from portolan.outbox.tasks import RETRY_INTERVAL_SECONDS, process_due_messages
 from portolan.rates.tasks import refresh_coin_prices, refresh_reference_rates
 from portolan.reconciliation.tasks import reconcile_balances
 from portolan.vaults.tasks import sample_vaults
 from portolan.wallets.tasks import rebroadcast_pending_steps
 
 TASK_INTERVAL_SECONDS = [
-    (process_due_messages, 5),
+    (process_due_messages, RETRY_INTERVAL_SECONDS),
     (poll_bank_transfers, 30),
     (poll_conversions, 30),
     (cancel_unfunded_conversions, 10),
@@ -48,6 +49,8 @@ def create_celery_app(app: Flask, settings: Settings) -> Celery:
         broker_transport_options={"global_keyprefix": f"{settings.redis_key_prefix}:"},
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        # A worker reads the default queue and those of fan_out_handler in round-robin order.
+        task_queues={name: {} for name in ("celery", *handlers)},
         # A run that is still queued when the next one is due would only repeat its work.
         beat_schedule={
             task.name: {

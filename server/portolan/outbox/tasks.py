@@ -16,6 +16,7 @@ logger = logging.getLogger(__name__)
 
 MAX_BACKOFF_EXPONENT = 8
 RETRY_BATCH_SIZE = 500
+RETRY_INTERVAL_SECONDS = 5
 FAN_OUT_EXPIRY_SECONDS = 600
 
 ArgumentT = TypeVar("ArgumentT", UUID, str)
@@ -72,10 +73,17 @@ def list_due_message_ids() -> list[UUID]:
 
 @shared_task
 def process_due_messages() -> None:
-    """Run the messages that failed earlier or whose Celery task was lost."""
+    """Run the messages that failed earlier or whose Celery task was lost.
+
+    Stops when the next run is due. Otherwise, messages that each wait for a timeout would
+    make the runs overlap until they occupy every worker thread.
+    """
+    deadline = get_now() + timedelta(seconds=RETRY_INTERVAL_SECONDS)
     for message_id in list_due_message_ids():
         process_message.run(str(message_id))
         db.session.close()
+        if get_now() >= deadline:
+            return
 
 
 @shared_task
@@ -89,9 +97,12 @@ def fan_out_handler(
 ) -> None:
     """Run handler once per argument, each in its own task, with no outbox row and no retry.
 
-    For periodic tasks, whose next run repeats whatever failed or expired.
+    For periodic tasks, whose next run repeats whatever failed or expired. Each handler has its
+    own queue, so that a backlog of calls to an unresponsive partner delays no other work.
     """
     for argument in arguments:
         run_handler.apply_async(
-            (handler.__name__, str(argument)), expires=FAN_OUT_EXPIRY_SECONDS
+            (handler.__name__, str(argument)),
+            queue=handler.__name__,
+            expires=FAN_OUT_EXPIRY_SECONDS,
         )

@@ -1,10 +1,13 @@
+from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
+import time_machine
 from sqlalchemy import select
 
+from portolan.core.clock import get_now
 from portolan.core.database import db
-from portolan.mail.service import enqueue_mail, mail
+from portolan.mail.service import VerifiedConnection, enqueue_mail
 from portolan.outbox.models import OutboxMessage
 from portolan.outbox.tasks import process_due_messages
 from tests.support.concurrency import run_concurrently
@@ -59,7 +62,7 @@ def test_concurrent_workers_run_a_message_once(sent_mail):
 
 
 def test_failed_message_is_kept_for_a_later_attempt(monkeypatch):
-    monkeypatch.setattr(mail, "send", Mock(side_effect=TimeoutError))
+    monkeypatch.setattr(VerifiedConnection, "send", Mock(side_effect=TimeoutError))
     enqueue_test_mail()
     db.session.commit()
 
@@ -67,6 +70,19 @@ def test_failed_message_is_kept_for_a_later_attempt(monkeypatch):
 
     message = db.session.scalars(select(OutboxMessage)).one()
     assert (message.attempt_count, message.last_error) == (1, "TimeoutError()")
+
+
+def test_retry_run_stops_when_the_next_one_is_due(monkeypatch):
+    for _ in range(3):
+        enqueue_test_mail()
+    db.session.commit()
+
+    with time_machine.travel(get_now()) as clock:
+        send = Mock(side_effect=lambda message: clock.shift(timedelta(seconds=20)))
+        monkeypatch.setattr(VerifiedConnection, "send", send)
+        process_due_messages.run()
+
+    assert send.call_count == 1
 
 
 def test_queued_mail_text_is_encrypted():
