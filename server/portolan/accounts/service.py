@@ -54,7 +54,8 @@ def set_account_status(
     user: User, asset_id: str, status: AccountStatus
 ) -> LedgerAccount:
     """Freeze or unfreeze an account. The caller holds the user's lock."""
-    account = get_open_accounts(user.id).get(asset_id)
+    accounts = {key.lower(): item for key, item in get_open_accounts(user.id).items()}
+    account = accounts.get(asset_id.lower())
     if account is None:
         raise NotFoundError("account", asset_id)
     account.status = status

@@ -10,10 +10,13 @@ from portolan.ledger.models import AccountStatus
 from portolan.ledger.service import get_open_accounts
 from portolan.ops.command import email_option, register_command
 from portolan.users.models import User
-from portolan.users.service import get_user_by_email, lock_user
+from portolan.users.service import get_user_by_email, lock_user_by_email
 
 group = AppGroup("account", help="Members' accounts.")
 sender_group = AppGroup("sender", help="Third parties that may pay a member by SWIFT.")
+currency_option = click.option(
+    "--currency", required=True, help="For example EUR or USDC:base."
+)
 
 
 class AccountState(ResponseModel):
@@ -37,7 +40,7 @@ def list_accounts(email: str) -> list[AccountState]:
 
 @register_command(group, "freeze")
 @email_option
-@click.option("--currency", required=True)
+@currency_option
 def freeze_account(email: str, currency: str) -> AccountState:
     """Block outgoing money. The account still receives and shows its balance."""
     return change_status(email, currency, AccountStatus.FROZEN)
@@ -45,17 +48,15 @@ def freeze_account(email: str, currency: str) -> AccountState:
 
 @register_command(group, "unfreeze")
 @email_option
-@click.option("--currency", required=True)
+@currency_option
 def unfreeze_account(email: str, currency: str) -> AccountState:
     """Allow outgoing money again."""
     return change_status(email, currency, AccountStatus.ACTIVE)
 
 
 def change_status(email: str, currency: str, status: AccountStatus) -> AccountState:
-    user = lock_user(get_user_by_email(email).id)
-    return AccountState.model_validate(
-        set_account_status(user, currency.upper(), status)
-    )
+    user = lock_user_by_email(email)
+    return AccountState.model_validate(set_account_status(user, currency, status))
 
 
 @register_command(sender_group, "permit")

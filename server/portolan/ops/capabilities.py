@@ -12,7 +12,7 @@ from portolan.capabilities.schemas import (
     RailResponse,
 )
 from portolan.ops.command import email_option, register_command
-from portolan.users.service import get_user_by_email, lock_user
+from portolan.users.service import get_user_by_email, lock_user_by_email
 
 group = AppGroup("capability", help="What a member may send and receive.")
 rail_group = AppGroup("rail", help="The bank rails that capabilities can name.")
@@ -38,7 +38,7 @@ def set_capability(
 ) -> list[CapabilityResponse]:
     """Create or replace a capability. An incoming bank capability opens its account."""
     request = CapabilityRequest(corridors=split_codes(corridors), **options)
-    user = lock_user(get_user_by_email(email).id)
+    user = lock_user_by_email(email)
     service.set_capability(user, request)
     request_missing_accounts(user)
     return service.describe_capabilities(user)
@@ -57,7 +57,7 @@ def list_capabilities(email: str) -> list[CapabilityResponse]:
 @click.option("--currency", required=True)
 def remove_capability(email: str, rail: str, currency: str) -> list[CapabilityResponse]:
     """Remove a capability. Its account and balance stay."""
-    user = lock_user(get_user_by_email(email).id)
+    user = lock_user_by_email(email)
     service.remove_capability(user, rail.upper(), currency.upper())
     return service.describe_capabilities(user)
 

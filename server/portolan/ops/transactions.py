@@ -46,7 +46,7 @@ class OverdueTransaction(ResponseModel):
 def list_overdue_transactions(
     grace_minutes: int, limit: int
 ) -> list[OverdueTransaction]:
-    """List the stuck transactions, oldest first."""
+    """List the overdue transactions, oldest first."""
     query = (
         select(Transaction.__table__, User.email)
         .join(User)
