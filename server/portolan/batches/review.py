@@ -22,7 +22,7 @@ from portolan.quotes.checks import check_permissions, sum_debits
 from portolan.quotes.errors import CapabilityMissingError
 from portolan.quotes.models import Quote
 from portolan.suppliers.matching import SupplierMatcher, infer_method
-from portolan.suppliers.models import Supplier
+from portolan.suppliers.models import PaymentMethod, Supplier
 from portolan.suppliers.options import list_payment_options
 from portolan.suppliers.schemas import PaymentOption, RowError
 
@@ -83,7 +83,7 @@ class BatchReview:
             field_errors |= error.fields
         review.errors = RowError.from_fields(field_errors, row.import_errors)
         if review.supplier and row.amount and not review.errors:
-            options = filter_options(row, review.options)
+            options = filter_options(row, review.supplier, review.options)
             try:
                 quotes = self.build_quotes(
                     review.supplier, options, row.amount, row.reference
@@ -159,7 +159,9 @@ def find_payment_errors(row: BatchRow) -> dict[str, str]:
     return {}
 
 
-def filter_options(row: BatchRow, options: list[PaymentOption]) -> list[PaymentOption]:
+def filter_options(
+    row: BatchRow, supplier: Supplier, options: list[PaymentOption]
+) -> list[PaymentOption]:
     """Keep the route that the user chose, or else the routes of the row's method."""
     if row.from_asset or row.rail:
         return [
@@ -169,6 +171,13 @@ def filter_options(row: BatchRow, options: list[PaymentOption]) -> list[PaymentO
             and row.rail in (None, option.rail)
         ]
     method = infer_method(row.recipient)
+    currency = row.recipient["currency"]
+    if (
+        method is None
+        and currency == supplier.stablecoin
+        and currency != supplier.currency
+    ):
+        method = PaymentMethod.CRYPTO
     # The supplier's default method is first.
     return [
         option for option in options if option.method is (method or options[0].method)

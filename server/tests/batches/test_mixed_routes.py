@@ -11,7 +11,12 @@ from tests.support.batches import (
     list_batch_statuses,
     list_batch_transactions,
 )
-from tests.support.factories import get_balance, process_webhooks
+from tests.support.factories import (
+    SWIFT_SUPPLIER,
+    create_supplier,
+    get_balance,
+    process_webhooks,
+)
 from tests.support.ops import run_ops
 from tests.support.wallets import (
     RECIPIENT,
@@ -83,6 +88,23 @@ def test_stablecoin_row_beyond_the_wallet_balance_is_paid_from_fiat(owner):
 
     transactions = list_batch_transactions(owner.client, preview)
     assert [item["currency"] for item in transactions] == ["USDC:base", "EUR"]
+
+
+@pytest.mark.parametrize(
+    ("currency", "expected_asset"), [("USD", "USD"), ("USDC", "USDC:base")]
+)
+def test_row_that_names_the_stablecoin_overrides_the_default_method(
+    owner, currency, expected_asset
+):
+    supplier = create_supplier(
+        owner.client, SWIFT_SUPPLIER, address=RECIPIENT, network="base"
+    )
+
+    preview = import_rows(
+        owner.client, {"name": supplier["name"], "currency": currency, "amount": "100"}
+    )
+
+    assert preview["items"][0]["terms"]["to"] == expected_asset
 
 
 def count_rpc_requests(client, row_count):
