@@ -13,14 +13,34 @@ from portolan.csv_import.template import COLUMNS
 DELIMITERS = (",", ";", "\t")
 SEARCH_CHARACTER_COUNT = 10_000
 
+# In each of the app's languages.
 COLUMN_ALIASES = {
-    "name": ["Supplier", "Supplier name", "Recipient", "Recipient name", "Payee"],
-    "country": ["Country code"],
-    "currency": ["Currency code"],
-    "reference": ["Payment reference"],
-    "account_number": ["Account no."],
+    "name": [
+        "Supplier",
+        "Supplier name",
+        "Recipient",
+        "Recipient name",
+        "Payee",
+        "Lieferant",
+        "Empfänger",
+        "Nombre",
+        "Proveedor",
+    ],
+    "country": ["Country code", "Land", "País"],
+    "city": ["Ort", "Stadt", "Ciudad"],
+    "currency": ["Currency code", "Währung", "Moneda", "Divisa"],
+    "amount": ["Betrag", "Importe", "Monto"],
+    "reference": [
+        "Payment reference",
+        "Verwendungszweck",
+        "Referenz",
+        "Concepto",
+        "Referencia",
+    ],
+    "account_number": ["Account no.", "Kontonummer", "Número de cuenta"],
     "swift": ["BIC", "BIC code", "SWIFT code", "SWIFT/BIC", "BIC/SWIFT"],
-    "address": ["Wallet address"],
+    "address": ["Wallet address", "Wallet-Adresse", "Dirección de billetera"],
+    "network": ["Netzwerk", "Red"],
 }
 
 

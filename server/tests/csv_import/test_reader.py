@@ -17,6 +17,8 @@ SAVED_FORMS = {
     "tab": "name\tamount\treference\tswift\rGröße, Maß GmbH\t12.50\tINV-1\tCOBADEFF",
     "bom": "\ufeffname;amount;reference;swift\nGröße, Maß GmbH;12.50;INV-1;COBADEFF",
     "aliases": "BIC;AMOUNT;Payment reference; Name \nCOBADEFF;12.50;INV-1;Größe, Maß GmbH",
+    "german": "Empfänger;Betrag;Verwendungszweck;BIC\nGröße, Maß GmbH;12,50;INV-1;COBADEFF",
+    "spanish": "Proveedor;Importe;Concepto;BIC\nGröße, Maß GmbH;12,50;INV-1;COBADEFF",
     "title": "May, amount\n\nname;amount;reference;bic\nGröße, Maß GmbH;12.50;INV-1;COBADEFF",
     "empty_rows": "name;amount;reference;bic\n;;;\n\nGröße, Maß GmbH;12.50;INV-1;COBADEFF\n; ;",
     "unknown_column": "id;name;amount;reference;bic\n7;Größe, Maß GmbH;12.50;INV-1;COBADEFF",
