@@ -4,7 +4,7 @@ import secrets
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select, tuple_
+from sqlalchemy import ColumnElement, and_, select
 
 from portolan.auth.hashing import hash_random_secret
 from portolan.auth.hold import start_hold
@@ -16,7 +16,7 @@ from portolan.core.clock import get_now
 from portolan.core.database import db
 from portolan.core.errors import NotFoundError
 from portolan.core.events import publish_change
-from portolan.core.pagination import PageQuery, decode_cursor, split_page
+from portolan.core.pagination import PageQuery, select_page, split_page
 from portolan.users.models import User
 
 
@@ -51,16 +51,9 @@ def list_devices(user_id: UUID) -> Sequence[Device]:
 def get_device_page(
     user_id: UUID, page: PageQuery
 ) -> tuple[Sequence[Device], str | None]:
-    query = (
-        select(Device)
-        .where(build_device_filter(user_id))
-        .order_by(Device.created_at.desc(), Device.id.desc())
-        .limit(page.limit + 1)
+    query = select_page(
+        select(Device).where(build_device_filter(user_id)), Device, page
     )
-    if page.cursor:
-        query = query.where(
-            tuple_(Device.created_at, Device.id) < decode_cursor(page.cursor)
-        )
     return split_page(db.session.scalars(query).all(), page.limit)
 
 

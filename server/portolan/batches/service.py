@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, true, tuple_
+from sqlalchemy import delete, func, select, true
 
 from portolan.batches.models import RETRYABLE_STATUSES, Batch, BatchRow
 from portolan.batches.schemas import (
@@ -18,7 +18,7 @@ from portolan.batches.schemas import (
 from portolan.core.database import db
 from portolan.core.errors import ApiError, NotFoundError
 from portolan.core.events import publish_change
-from portolan.core.pagination import PageQuery, decode_cursor, split_page
+from portolan.core.pagination import PageQuery, select_page, split_page
 from portolan.core.text import clean_text
 from portolan.csv_import.reader import read_csv_rows
 from portolan.suppliers.schemas import RecipientFields
@@ -90,13 +90,8 @@ def list_batches(user_id: UUID, query: PageQuery) -> BatchPage:
         select(Batch.__table__, counts)
         .join(counts, true())
         .where(Batch.user_id == user_id)
-        .order_by(Batch.created_at.desc(), Batch.id.desc())
-        .limit(query.limit + 1)
     )
-    if query.cursor:
-        statement = statement.where(
-            tuple_(Batch.created_at, Batch.id) < decode_cursor(query.cursor)
-        )
+    statement = select_page(statement, Batch, query)
     rows, next_cursor = split_page(db.session.execute(statement).all(), query.limit)
     return BatchPage.model_validate({"items": rows, "next_cursor": next_cursor})
 

@@ -2,15 +2,18 @@
 
 from collections.abc import Sequence
 from datetime import UTC, datetime
-from typing import Annotated, Protocol, TypeVar
+from typing import Annotated, Protocol, TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy import Select, tuple_
 
+from portolan.core.database import Base
 from portolan.core.errors import FieldError
 from portolan.core.schemas import RequestModel
 
 MAX_PAGE_SIZE = 100
+CURSOR_TIME_FORMAT = "%Y%m%dT%H%M%S.%fZ"
 
 PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
 
@@ -29,22 +32,36 @@ class PageRow(Protocol):
 
 
 RowT = TypeVar("RowT", bound=PageRow)
+ColumnTs = TypeVarTuple("ColumnTs")
 
 
 def encode_cursor(row: PageRow) -> str:
-    return f"{row.created_at.astimezone(UTC):%Y%m%dT%H%M%S.%fZ}_{row.id.hex}"
+    return f"{row.created_at.astimezone(UTC):{CURSOR_TIME_FORMAT}}_{row.id.hex}"
 
 
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
     timestamp, _, row_id = cursor.partition("_")
     try:
-        return datetime.strptime(timestamp, "%Y%m%dT%H%M%S.%fZ").replace(
+        created_at = datetime.strptime(timestamp, CURSOR_TIME_FORMAT).replace(
             tzinfo=UTC
-        ), UUID(row_id)
+        )
+        return created_at, UUID(row_id)
     except ValueError as error:
         raise FieldError(
             "cursor", "cursor_invalid", "expected a nextCursor value"
         ) from error
+
+
+def select_page(
+    statement: Select[*ColumnTs], model: type[Base], query: PageQuery
+) -> Select[*ColumnTs]:
+    """Limit statement to one page of model, plus a row that shows whether more follow."""
+    created_at, row_id = model.__table__.c.created_at, model.__table__.c.id
+    if query.cursor:
+        statement = statement.where(
+            tuple_(created_at, row_id) < decode_cursor(query.cursor)
+        )
+    return statement.order_by(created_at.desc(), row_id.desc()).limit(query.limit + 1)
 
 
 def split_page(rows: Sequence[RowT], limit: int) -> tuple[Sequence[RowT], str | None]:

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, tuple_
+from sqlalchemy import func, select
 
 from portolan.core.database import db
 from portolan.core.errors import ApiError, FieldError, NotFoundError
 from portolan.core.events import publish_change
-from portolan.core.pagination import PageQuery, decode_cursor, split_page
+from portolan.core.pagination import PageQuery, select_page, split_page
 from portolan.ledger.models import AccountKind, AccountStatus, LedgerAccount
 from portolan.ledger.service import get_ledger_account
 from portolan.outbox.service import enqueue_message
@@ -116,16 +116,9 @@ def check_pending_count(user_id: UUID) -> None:
 
 
 def list_statements(user_id: UUID, query: PageQuery) -> StatementPage:
-    page_query = (
-        select(Statement)
-        .where(Statement.user_id == user_id)
-        .order_by(Statement.created_at.desc(), Statement.id.desc())
-        .limit(query.limit + 1)
+    page_query = select_page(
+        select(Statement).filter_by(user_id=user_id), Statement, query
     )
-    if query.cursor:
-        page_query = page_query.where(
-            tuple_(Statement.created_at, Statement.id) < decode_cursor(query.cursor)
-        )
     rows, next_cursor = split_page(db.session.scalars(page_query).all(), query.limit)
     return StatementPage.model_validate({"items": rows, "next_cursor": next_cursor})
 
