@@ -78,7 +78,7 @@ def check_amount(amount: Decimal, asset_id: str) -> None:
         raise RefusalError("amount_invalid")
 
 
-def compute_usd_price(symbol: str, price_date: date) -> Decimal | None:
+def calculate_usd_price(symbol: str, price_date: date) -> Decimal | None:
     symbol = PEG_CURRENCIES.get(symbol, symbol)
     if symbol == "USD":
         return ONE
@@ -102,7 +102,7 @@ class Market:
 
     def find_usd_price(self, symbol: str) -> Decimal | None:
         return self.config.usd_prices.get(
-            symbol, compute_usd_price(symbol, get_now().date())
+            symbol, calculate_usd_price(symbol, get_now().date())
         )
 
     def get_mid_rate(self, from_asset: str, to_asset: str) -> Decimal:

@@ -17,7 +17,6 @@ KIND_LABELS = {
     "network_fee": "Network fee",
     "opening_balance": "Balance when connected",
     "wallet_removal": "Balance when removed",
-    "adjustment": "Adjustment to the on-chain balance",
 }
 
 

@@ -151,9 +151,7 @@ def build_row(entries: Sequence[Entry]) -> StatementRow:
         posting_id=entry.posting_id,
         entry_type=entry.type,
         booking_date=entry.booking_date,
-        kind=entry.type
-        if entry.type in KIND_ENTRY_TYPES
-        else entry.kind or "adjustment",
+        kind=entry.type if entry.type in KIND_ENTRY_TYPES else entry.kind,
         status=entry.status or TransactionStatus.COMPLETED,
         rail=entry.rail,
         counterparty_name=entry.counterparty_name or "",

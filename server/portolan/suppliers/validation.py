@@ -49,11 +49,8 @@ class SupplierValidator:
         )
 
         errors = self.find_bank_errors(details, fiat_currency) if has_bank else {}
-        errors |= (
-            self.find_wallet_errors(details, fiat_currency, stablecoin)
-            if has_wallet
-            else {}
-        )
+        if has_wallet:
+            errors |= self.find_wallet_errors(details, fiat_currency, stablecoin)
         if errors:
             raise ValidationFailedError(f"invalid supplier fields: {errors}", errors)
         return {
@@ -104,11 +101,8 @@ class SupplierValidator:
             self.fiat_currencies.get(stablecoin) != fiat_currency
             or stablecoin == fiat_currency
         ):
-            return {
-                "stablecoin"
-                if details.stablecoin
-                else "currency": "stablecoin_mismatch"
-            }
+            field = "stablecoin" if details.stablecoin else "currency"
+            return {field: "stablecoin_mismatch"}
         if f"{stablecoin}:{details.network}" not in self.assets:
             return {"network": "stablecoin_not_on_network"}
         return {}

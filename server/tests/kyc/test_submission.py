@@ -84,11 +84,17 @@ def test_minimum_age_is_18(user, time_machine, date_of_birth, expected_status):
     assert response.status_code == expected_status
 
 
-def test_password_sign_up_must_confirm_the_email_first():
+def test_password_sign_up_cannot_submit_before_confirming_the_email():
     client = create_session_client(sign_up(create_invitation_code()))
 
     assert submit_kyc(client).json["code"] == "device_not_verified"
+
+
+def test_password_sign_up_can_submit_after_confirming_the_email():
+    client = create_session_client(sign_up(create_invitation_code()))
+
     verify_device(client)
+
     assert submit_kyc(client).status_code == 202
 
 

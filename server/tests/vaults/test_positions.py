@@ -183,7 +183,19 @@ def test_partial_withdrawal_reduces_the_principal_in_proportion(owner, chains, v
     assert get_ledger_balances(owner) == fetch_external_balances(owner)
 
 
-def test_withdrawing_all_leaves_no_shares_and_posts_the_actual_amount(
+def test_withdrawing_all_leaves_no_shares(owner, chains, vault):
+    deposit_assets(owner, vault)
+    withdrawal = start_transaction(owner, request_withdrawal_quote(owner, vault))
+    advance_vault_time(chains["base"], timedelta(days=1))
+
+    complete_transaction(owner, withdrawal)
+
+    contract = chains["base"].get_vault("USDC")
+    assert contract.functions.balanceOf(owner.address).call() == 0
+    assert fetch_vault(owner, vault)["position"] is None
+
+
+def test_withdrawal_posts_the_actual_amount_instead_of_the_quoted_one(
     owner, chains, vault
 ):
     deposit_assets(owner, vault)
@@ -192,10 +204,6 @@ def test_withdrawing_all_leaves_no_shares_and_posts_the_actual_amount(
 
     completed = complete_transaction(owner, withdrawal)
 
-    assert (
-        chains["base"].get_vault("USDC").functions.balanceOf(owner.address).call() == 0
-    )
-    assert fetch_vault(owner, vault)["position"] is None
     assert Decimal(completed["amountOut"]) > Decimal(withdrawal["amountOut"])
     assert get_ledger_balances(owner) == fetch_external_balances(owner)
 

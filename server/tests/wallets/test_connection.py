@@ -124,9 +124,14 @@ def test_watch_only_wallet_shows_balances_and_cannot_send(owner):
     assert request_send_quote(watcher).json["code"] == "wallet_watch_only"
 
 
-def test_new_device_can_send_only_after_restoring_the_wallet(owner):
+def test_new_device_cannot_send(owner):
     owner.client = create_client(owner.user)
+
     assert request_send_quote(owner).json["code"] == "wallet_watch_only"
+
+
+def test_new_device_can_send_after_restoring_the_wallet(owner):
+    owner.client = create_client(owner.user)
 
     connect_wallet(owner.client, owner.key)
 

@@ -49,10 +49,12 @@ def can_replace(member, transaction):
     ]
 
 
-def test_replacement_is_offered_after_the_inclusion_timeout(owner, send, step):
-    assert not can_replace(owner, send)
-    with time_machine.travel(get_now() + timedelta(seconds=61)):
-        assert can_replace(owner, send)
+@pytest.mark.parametrize(("elapsed_seconds", "expected"), [(0, False), (61, True)])
+def test_replacement_is_offered_after_the_inclusion_timeout(
+    owner, send, step, elapsed_seconds, expected
+):
+    with time_machine.travel(get_now() + timedelta(seconds=elapsed_seconds)):
+        assert can_replace(owner, send) == expected
 
 
 def test_mined_step_cannot_be_replaced(owner, chains, send, step):
