@@ -1,4 +1,4 @@
-/* global beforeEach, jest */
+/* global afterEach, beforeEach, jest */
 require('react-native-gesture-handler/jestSetup');
 
 // jest-expo's mock returns only zeros.
