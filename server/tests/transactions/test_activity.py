@@ -35,7 +35,7 @@ def build_date_range(booking_date):
 
 @pytest.fixture
 def history_client(sandbox):
-    """A client whose user has two deposits and three payments, with a fee of 1 and 1 EUR = 2 USD."""
+    """A client with two deposits and three payments. The fee is 1, and 1 EUR is 2 USD."""
     sandbox.update_config(
         usd_prices={"EUR": "2"}, spread="0", fixed_fee="1", fee_rate="0"
     )
