@@ -98,7 +98,7 @@ def fan_out_handler(
     """Run handler once per argument, each in its own task, with no outbox row and no retry.
 
     For periodic tasks, whose next run repeats whatever failed or expired. Each handler has its
-    own queue, so that a backlog of calls to an unresponsive partner delays no other work.
+    own queue, so that other work does not wait behind the calls to an unresponsive partner.
     """
     for argument in arguments:
         run_handler.apply_async(
