@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../context/ServicesContext';
-import { useActivityPrefetch } from '../hooks/useActivityPrefetch';
+import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { AppLock } from '../screens/auth/AppLock';
 import { BiometricsOfferScreen } from '../screens/auth/BiometricsOfferScreen';
@@ -19,7 +19,7 @@ function SignedInContent() {
     isNewSession && !user.biometricsEnabled,
   );
   const closeOffer = useCallback(() => setIsOfferOpen(false), []);
-  useActivityPrefetch();
+  useOfflinePrefetch();
 
   if (isOfferOpen) {
     return <BiometricsOfferScreen onClose={closeOffer} />;

@@ -40,6 +40,17 @@ test('Activity shows cached rows with their "as of" time after an offline cold s
   expect(screen.getByText(AS_OF_PATTERN)).toBeOnTheScreen();
 });
 
+test('Wallet loads offline without an earlier visit', async () => {
+  await setNetworkConnected(false);
+
+  await pressControl('tab', 'More');
+  await pressButton('Wallet');
+
+  expect(
+    await screen.findByRole('button', { name: 'Create a wallet' }),
+  ).toBeOnTheScreen();
+});
+
 test('Convert is disabled offline', async () => {
   await setNetworkConnected(false);
 

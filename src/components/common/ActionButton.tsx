@@ -1,11 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { sizes, spacing } from '../../styles/theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import type { IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+
+const MIN_WIDTH = 60;
 
 interface ActionButtonProps extends ButtonAction {
   icon: IconName;
@@ -20,12 +23,18 @@ export function ActionButton({
   onPress,
   isDisabled = false,
 }: ActionButtonProps) {
+  const { fontScale } = useWindowDimensions();
+  const isCompactLayout = useIsCompactLayout();
+  const minWidth = MIN_WIDTH * fontScale;
+  // In a compact layout, a long label needs more than an equal share of the row.
+  const flexBasis = isCompactLayout ? 'auto' : minWidth;
+
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.container}
+      style={[styles.container, { minWidth, flexBasis }]}
     >
       <IconBadge
         icon={icon}
@@ -46,7 +55,6 @@ export function ActionButton({
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
-    minWidth: 60,
     alignItems: 'center',
     gap: spacing.xs,
   },

@@ -34,6 +34,7 @@ interface ButtonProps extends ButtonAction {
   disabledReason?: string | null;
   /** For a button whose screen already shows the reason. */
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -72,6 +73,7 @@ export function Button({
   isLoading = false,
   disabledReason,
   isDisabled = false,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps) {
   const theme = useAppTheme();
@@ -99,6 +101,7 @@ export function Button({
           variant="titleMedium"
           tone={tone}
           align="center"
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           style={styles.label}
         >
           {label}

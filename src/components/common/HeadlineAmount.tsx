@@ -1,23 +1,27 @@
+import { useWindowDimensions } from 'react-native';
+
+import { useAppTheme } from '../../hooks/useAppTheme';
+import { estimateAmountWidth } from '../../utils/amountWidth';
 import { AmountText, type AmountTextProps } from './AmountText';
 
-/** Returns the largest variant in which `characterCount` characters fit on a 320 dp screen. */
-function selectVariant(characterCount: number) {
-  if (characterCount <= 13) {
-    return 'displaySmall';
-  }
-  if (characterCount <= 18) {
-    return 'headlineMedium';
-  }
-  return characterCount <= 22 ? 'titleLarge' : 'titleMedium';
-}
+/** The gutters, and the card padding or button beside the figure. */
+const RESERVED_WIDTH = 80;
 
-/** The main figure of a screen. */
+const DESCENDING_VARIANTS = [
+  'displaySmall',
+  'headlineMedium',
+  'titleLarge',
+] as const;
+
+/** The main figure of a screen, in the largest variant that fits on one line. */
 export function HeadlineAmount(textProps: Omit<AmountTextProps, 'variant'>) {
-  return (
-    <AmountText
-      variant={selectVariant(textProps.children.length)}
-      maxFontSizeMultiplier={1.3}
-      {...textProps}
-    />
+  const { fonts } = useAppTheme();
+  const { width } = useWindowDimensions();
+  const variant = DESCENDING_VARIANTS.find(
+    (name) =>
+      estimateAmountWidth(textProps.children, fonts[name].fontSize) <=
+      width - RESERVED_WIDTH,
   );
+
+  return <AmountText variant={variant ?? 'titleMedium'} {...textProps} />;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { fontFamilies, spacing } from '../../styles/theme';
-import { InputFrame } from './InputFrame';
+import { InputFrame, type InputFrameProps } from './InputFrame';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -11,6 +11,7 @@ export interface InputProps extends TextInputProps {
   trailing?: ReactNode;
   isInvalid?: boolean;
   isMonospace?: boolean;
+  fill?: InputFrameProps['fill'];
 }
 
 /** A themed text input without a label. Forms use `TextField`. */
@@ -19,6 +20,7 @@ export function Input({
   trailing,
   isInvalid,
   isMonospace,
+  fill,
   onFocus,
   onBlur,
   style,
@@ -28,7 +30,7 @@ export function Input({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <InputFrame isFocused={isFocused} isInvalid={isInvalid}>
+    <InputFrame isFocused={isFocused} isInvalid={isInvalid} fill={fill}>
       {leading}
       <TextInput
         placeholderTextColor={colors.textSecondary}

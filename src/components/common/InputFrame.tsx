@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { radii, sizes, spacing } from '../../styles/theme';
 
-interface InputFrameProps {
+export interface InputFrameProps {
   children: ReactNode;
   isFocused?: boolean;
   isInvalid?: boolean;
+  /** `surface` is for a field outside a card or panel. */
+  fill?: 'background' | 'surface';
 }
 
 /** The bordered box around text inputs and pickers. */
@@ -15,6 +17,7 @@ export function InputFrame({
   children,
   isFocused,
   isInvalid,
+  fill = 'background',
 }: InputFrameProps) {
   const { colors } = useAppTheme();
   const validBorderColor = isFocused ? colors.primary : colors.outline;
@@ -24,7 +27,7 @@ export function InputFrame({
       style={[
         styles.container,
         {
-          backgroundColor: colors.background,
+          backgroundColor: colors[fill],
           borderColor: isInvalid ? colors.error : validBorderColor,
         },
       ]}

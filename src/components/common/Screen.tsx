@@ -64,6 +64,8 @@ export function Screen({
       ) : null}
       <View
         style={{
+          // Covers the top edge of the panel's shadow.
+          zIndex: 1,
           height: insets.top,
           backgroundColor: panel ? colors.surface : colors.background,
         }}

@@ -23,10 +23,16 @@ export function SectionTitle({ title, action }: SectionTitleProps) {
 const styles = StyleSheet.create({
   container: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     alignItems: 'center',
     marginTop: spacing.xs,
     paddingLeft: spacing.xs,
   },
-  title: { flex: 1, fontSize: 18, lineHeight: 24 },
-  action: { marginVertical: -10, marginRight: -spacing.sm },
+  title: { flexGrow: 1, maxWidth: '100%', fontSize: 18, lineHeight: 24 },
+  action: {
+    marginVertical: -10,
+    marginLeft: -spacing.md,
+    marginRight: -spacing.sm,
+  },
 });

@@ -9,11 +9,10 @@ import { SupplierList } from './SupplierList';
 
 interface SearchableSupplierListProps {
   renderSupplier: (supplier: SupplierResponse) => ReactElement;
+  hasAddButton?: boolean;
 }
 
-export function SearchableSupplierList({
-  renderSupplier,
-}: SearchableSupplierListProps) {
+export function SearchableSupplierList(listProps: SearchableSupplierListProps) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
 
@@ -21,12 +20,13 @@ export function SearchableSupplierList({
     <>
       <View style={styles.search}>
         <SearchInput
+          fill="surface"
           label={t('suppliers.search')}
           value={search}
           onChangeText={setSearch}
         />
       </View>
-      <SupplierList search={search} renderSupplier={renderSupplier} />
+      <SupplierList search={search} {...listProps} />
     </>
   );
 }

@@ -21,6 +21,8 @@ interface SupplierListProps {
   search: string;
   header?: ReactElement;
   renderSupplier: (supplier: SupplierResponse) => ReactElement;
+  /** Whether the empty state offers to add a supplier. */
+  hasAddButton?: boolean;
 }
 
 /** Fills a `Screen` with `isScrollable={false}`. */
@@ -28,6 +30,7 @@ export function SupplierList({
   search,
   header,
   renderSupplier,
+  hasAddButton = true,
 }: SupplierListProps) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -45,6 +48,10 @@ export function SupplierList({
   }
 
   function renderEmptyState() {
+    const addAction = {
+      label: t('suppliers.addFirst'),
+      onPress: () => navigation.navigate('SupplierForm'),
+    };
     return debouncedSearch ? (
       <EmptyState icon="search-outline" title={t('common.noMatches')} />
     ) : (
@@ -52,10 +59,7 @@ export function SupplierList({
         icon="people-outline"
         title={t('suppliers.emptyTitle')}
         hint={t('suppliers.emptyHint')}
-        action={{
-          label: t('suppliers.addFirst'),
-          onPress: () => navigation.navigate('SupplierForm'),
-        }}
+        action={hasAddButton ? addAction : undefined}
       />
     );
   }

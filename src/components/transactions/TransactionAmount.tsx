@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { TransactionListItem } from '../../store/api/generated';
 import { getDisplayAmount, isVoided } from '../../utils/transactions';
-import { AppText, HeadlineAmount } from '../common';
+import { AmountText, HeadlineAmount } from '../common';
 
 interface TransactionAmountProps {
   transaction: TransactionListItem;
@@ -32,14 +32,14 @@ export function TransactionAmount({
       {formatAmount(amount, assetId, options)}
     </HeadlineAmount>
   ) : (
-    <AppText
+    <AmountText
       variant="titleMedium"
       align="right"
       tone={tone}
       style={isStruckThrough && styles.voided}
     >
       {formatCompactAmount(amount, assetId, options)}
-    </AppText>
+    </AmountText>
   );
 }
 

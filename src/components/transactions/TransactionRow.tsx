@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -40,6 +41,7 @@ export const TransactionRow = memo(function TransactionRow({
   const { t } = useTranslation();
   const { formatCompactAmount } = useFormatters();
   const navigation = useRootNavigation();
+  const { fontScale } = useWindowDimensions();
   const isCompactLayout = useIsCompactLayout();
   const { id, conversionCost, currency, status } = transaction;
   const hasCost = !isZeroAmount(conversionCost) && !isVoided(transaction);
@@ -55,7 +57,7 @@ export const TransactionRow = memo(function TransactionRow({
             })
           : null
       }
-      maxLines={1}
+      maxLines={Math.round(fontScale)}
       leading={
         !isCompactLayout && <TransactionIcon transaction={transaction} />
       }

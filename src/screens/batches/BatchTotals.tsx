@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import {
+  AmountText,
   AppText,
   Card,
   DetailRow,
@@ -49,7 +50,9 @@ function FundingSourceRow({
         subtitle={t('batches.paymentCount', { count: paymentCount })}
         trailing={
           <>
-            <AppText variant="titleLarge">{formatAmount(total, asset)}</AppText>
+            <AmountText variant="titleLarge">
+              {formatAmount(total, asset)}
+            </AmountText>
             {compareAmounts(maxDebit, total) > 0 && (
               <AppText variant="bodySmall" tone="textSecondary">
                 {formatMaximum(maxDebit, asset)}

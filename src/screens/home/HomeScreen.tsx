@@ -21,7 +21,9 @@ export function HomeScreen() {
   return (
     <Screen
       hasBackButton={false}
-      panel={<TotalValuePanel overview={query.data} />}
+      panel={
+        <TotalValuePanel overview={query.data} isLoading={query.isFetching} />
+      }
       onRefresh={query.refetch}
     >
       <OfflineNotice fetchedAt={query.data?.asOf} />

@@ -12,9 +12,10 @@ import { ValueHistoryChart } from './ValueHistoryChart';
 interface TotalValuePanelProps {
   /** Undefined until the first response. */
   overview: Overview | undefined;
+  isLoading: boolean;
 }
 
-export function TotalValuePanel({ overview }: TotalValuePanelProps) {
+export function TotalValuePanel({ overview, isLoading }: TotalValuePanelProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { formatBalance } = useBalanceFormatter();
@@ -28,9 +29,11 @@ export function TotalValuePanel({ overview }: TotalValuePanelProps) {
           <AppText variant="bodySmall" tone="textSecondary">
             {t('home.totalValue')}
           </AppText>
-          {overview ? (
+          {overview || !isLoading ? (
             <HeadlineAmount>
-              {formatBalance(overview.totalValue, overview.currency)}
+              {overview
+                ? formatBalance(overview.totalValue, overview.currency)
+                : '–'}
             </HeadlineAmount>
           ) : (
             <View

@@ -14,7 +14,12 @@ const ACTIONS = [
   { name: 'batch', icon: 'layers-outline', route: 'Batches' },
 ] as const;
 
-export function PayActions() {
+interface PayActionsProps {
+  /** The screen must show the reason. */
+  isDisabled: boolean;
+}
+
+export function PayActions({ isDisabled }: PayActionsProps) {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const { fontScale } = useWindowDimensions();
@@ -25,6 +30,7 @@ export function PayActions() {
       {ACTIONS.map(({ name, icon, route }) => (
         <Touchable
           key={name}
+          disabled={isDisabled}
           onPress={() => navigation.navigate(route)}
           style={[
             styles.tile,
@@ -34,8 +40,16 @@ export function PayActions() {
             },
           ]}
         >
-          <IconBadge icon={icon} variant="solid" />
-          <AppText variant="labelMedium" align="center">
+          <IconBadge
+            icon={icon}
+            variant={isDisabled ? 'tinted' : 'solid'}
+            tone={isDisabled ? 'textSecondary' : 'primary'}
+          />
+          <AppText
+            variant="labelMedium"
+            tone={isDisabled ? 'textSecondary' : 'text'}
+            align="center"
+          >
             {t(`pay.actions.${name}`)}
           </AppText>
         </Touchable>

@@ -69,7 +69,7 @@ export function PayScreen() {
       )}
       <SecurityHoldNotice />
       <UnsignedBatchNotice />
-      <PayActions />
+      <PayActions isDisabled={isOffline} />
       <SectionTitle
         title={t('pay.chooseSupplier')}
         action={{

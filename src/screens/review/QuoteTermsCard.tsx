@@ -2,6 +2,7 @@ import { Divider } from 'react-native-paper';
 
 import { Card, DetailRow } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { usePaymentFormatters } from '../../hooks/usePaymentFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { QuoteResponse } from '../../store/api/generated';
@@ -15,13 +16,28 @@ export function QuoteTermsCard({ quote }: QuoteTermsCardProps) {
   const { t } = useTranslation();
   const { formatAccountName, formatAmount, formatRate } = useFormatters();
   const { formatArrival, formatMaximum } = usePaymentFormatters();
+  // In a compact layout, the last row is below the fold while Confirm is visible.
+  const isTotalFirst = useIsCompactLayout();
   const { from, to, networkFee, networkFeeCurrency, totalCost } = quote;
   // The source of a withdrawal is vault shares, which the user never sees.
   const hasVisibleSource = quote.kind !== 'vault_withdraw';
   const hasRate = quote.channel !== 'vault' && from !== to;
+  const totalRow = (
+    <DetailRow
+      isTotal
+      label={t('review.total')}
+      value={formatAmount(quote.total, from)}
+    />
+  );
 
   return (
     <Card>
+      {hasVisibleSource && isTotalFirst && (
+        <>
+          {totalRow}
+          <Divider />
+        </>
+      )}
       {hasVisibleSource && (
         <DetailRow label={t('review.from')} value={formatAccountName(from)} />
       )}
@@ -66,14 +82,10 @@ export function QuoteTermsCard({ quote }: QuoteTermsCardProps) {
         label={t('review.arrives')}
         value={formatArrival(quote.arrivalEstimate)}
       />
-      {hasVisibleSource && (
+      {hasVisibleSource && !isTotalFirst && (
         <>
           <Divider />
-          <DetailRow
-            isTotal
-            label={t('review.total')}
-            value={formatAmount(quote.total, from)}
-          />
+          {totalRow}
         </>
       )}
     </Card>

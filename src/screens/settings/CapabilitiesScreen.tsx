@@ -12,6 +12,15 @@ import {
 } from '../../store/api/generated';
 import { CapabilityCard } from './CapabilityCard';
 
+const CRYPTO_RAILS = ['ONCHAIN', 'RAMP'];
+
+function sortBankRailsFirst(capabilities: CapabilityResponse[]) {
+  return [
+    ...capabilities.filter(({ rail }) => !CRYPTO_RAILS.includes(rail)),
+    ...capabilities.filter(({ rail }) => CRYPTO_RAILS.includes(rail)),
+  ];
+}
+
 interface CapabilityCardsProps {
   capabilities: CapabilityResponse[];
 }
@@ -30,7 +39,7 @@ function CapabilityCards({ capabilities }: CapabilityCardsProps) {
   }
   return (
     <>
-      {capabilities.map((capability) => (
+      {sortBankRailsFirst(capabilities).map((capability) => (
         <CapabilityCard
           key={`${capability.rail} ${capability.currency}`}
           capability={capability}

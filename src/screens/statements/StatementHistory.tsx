@@ -1,9 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import {
-  AppText,
   Button,
-  Card,
   Notice,
   QueryContent,
   SectionTitle,
@@ -31,11 +29,10 @@ export function StatementHistory() {
               <StatementRow key={statement.id} statement={statement} />
             ))
           ) : (
-            <Card>
-              <AppText tone="textSecondary">
-                {t('statements.history.empty')}
-              </AppText>
-            </Card>
+            <Notice
+              icon="document-text-outline"
+              message={t('statements.history.empty')}
+            />
           )
         }
       </QueryContent>

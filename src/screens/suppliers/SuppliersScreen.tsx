@@ -26,6 +26,7 @@ export function SuppliersScreen({ navigation }: RootScreenProps<'Suppliers'>) {
       }
     >
       <SearchableSupplierList
+        hasAddButton={false}
         renderSupplier={(supplier) => (
           <SupplierRow
             supplier={supplier}

@@ -20,7 +20,7 @@ export function PositionCard({
   position: { asset, currentValue, principal, earnings },
 }: PositionCardProps) {
   const { t } = useTranslation();
-  const { formatExactBalance } = useBalanceFormatter();
+  const { formatBalance, formatExactBalance } = useBalanceFormatter();
   const isLoss = compareAmounts(earnings, '0') < 0;
 
   return (
@@ -29,9 +29,7 @@ export function PositionCard({
         <AppText variant="bodySmall" tone="textSecondary">
           {t('vaults.position.currentValue')}
         </AppText>
-        <HeadlineAmount>
-          {formatExactBalance(currentValue, asset)}
-        </HeadlineAmount>
+        <HeadlineAmount>{formatBalance(currentValue, asset)}</HeadlineAmount>
       </View>
       <DetailRow
         label={t('vaults.position.principal')}

@@ -16,6 +16,9 @@ import { Input } from '../Input';
 import { FieldLayout } from './FieldLayout';
 import { useFormField, type FormFieldProps } from './useFormField';
 
+/** The digits share one line with the symbol and "Max". Larger text would hide some of them. */
+const MAX_FONT_SCALE = 1.3;
+
 interface AmountFieldProps<
   Values extends FieldValues,
   Name extends FieldPath<Values>,
@@ -95,16 +98,23 @@ export function AmountField<
         autoComplete="off"
 
         placeholder="0"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
         trailing={
           <View
             style={[styles.trailing, !hasMaxButton && styles.trailingInset]}
           >
-            <AppText tone="textSecondary">{getAssetSymbol(asset.id)}</AppText>
+            <AppText
+              tone="textSecondary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {getAssetSymbol(asset.id)}
+            </AppText>
             {hasMaxButton ? (
               <Button
                 label={t('common.max')}
                 variant="text"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 isDisabled={fieldProps.isDisabled}
                 onPress={enterMaxAmount}
               />
