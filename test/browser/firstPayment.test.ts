@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import path from 'node:path';
 import { test } from 'node:test';
 
 import type { Page } from 'playwright-core';
@@ -12,16 +11,10 @@ import {
   launchBrowser,
   openApp,
   openTab,
+  pickIdPhoto,
   pressButton,
+  selectCountry,
 } from './helpers';
-
-const ID_PHOTO_PATH = path.resolve(__dirname, '../../assets/splash.png');
-
-async function selectCountry(page: Page, name: string) {
-  await pressButton(page, 'Country');
-  await fillField(page, 'Search', name);
-  await page.getByRole('radio', { name, exact: true }).click();
-}
 
 async function signUp(page: Page, email: string) {
   const { code } = await runOps('invitation', 'create');
@@ -47,12 +40,7 @@ async function completeVerification(page: Page) {
   await fillField(page, 'City', 'Hamburg');
   await fillField(page, 'Street and number', 'Hafenstrasse 12');
   await pressButton(page, 'Continue');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose from library'),
-  ]);
-  await fileChooser.setFiles(ID_PHOTO_PATH);
-  await page.getByRole('button', { name: 'Retake photo' }).waitFor();
+  await pickIdPhoto(page);
   await pressButton(page, 'Submit for verification');
   await page.getByText('You’re verified').waitFor();
   await pressButton(page, 'Go to Home');

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 
 import { type Browser, chromium, type Page } from 'playwright-core';
 
@@ -11,9 +12,10 @@ export const VIEWPORTS = {
   small: { width: 320, height: 568 },
 };
 
+const ID_PHOTO_PATH = path.resolve(__dirname, '../../assets/splash.png');
+
 /** Covers Metro's first build of the bundle. */
 const NAVIGATION_TIMEOUT_MS = 240_000;
-const ANIMATION_DURATION_MS = 600;
 
 export function launchBrowser(): Promise<Browser> {
   const command =
@@ -70,6 +72,29 @@ export function fillField(
     .fill(text);
 }
 
+export async function selectCountry(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Country');
+  await fillField(page, 'Search', name);
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+export async function pickFile(
+  page: Page,
+  buttonName: string,
+  filePath: string,
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles(filePath);
+}
+
+export async function pickIdPhoto(page: Page): Promise<void> {
+  await pickFile(page, 'Choose from library', ID_PHOTO_PATH);
+  await page.getByRole('button', { name: 'Retake photo' }).waitFor();
+}
+
 export function approveAuthentication(page: Page): Promise<void> {
   return pressButton(page, 'Approve');
 }
@@ -85,21 +110,4 @@ export async function signIn(
   await fillField(page, 'Password', password);
   await pressButton(page, 'Sign in');
   await pressButton(page, 'Not now');
-}
-
-/** Writes `<pathPrefix>-<viewport>-<colorScheme>.png` for both viewports and both color schemes. */
-export async function captureScreenshots(
-  page: Page,
-  pathPrefix: string,
-): Promise<void> {
-  for (const viewport of ['small', 'regular'] as const) {
-    await page.setViewportSize(VIEWPORTS[viewport]);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({
-        path: `${pathPrefix}-${viewport}-${colorScheme}.png`,
-      });
-    }
-  }
 }

@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 
-import { createFakePickedFile } from '../../support/createFakeServices';
 import { API_URL, createHttpClient, runOps, sandbox, waitUntil } from './stack';
-
-export const ID_PHOTO = createFakePickedFile(
-  'id.png',
-  readFileSync(path.resolve(__dirname, '../../../assets/splash.png')),
-);
 
 export function createEmail() {
   return `member-${randomUUID()}@portolan.example`;
@@ -95,8 +87,13 @@ export async function receiveDeposit(
 export async function createMember({
   type = 'business',
   state = 'funded',
+  deviceId,
 } = {}) {
-  const { data } = await sandbox.post('/control/members', { type, state });
+  const { data } = await sandbox.post('/control/members', {
+    type,
+    state,
+    deviceId,
+  });
   const http = createHttpClient(API_URL, data.accessToken);
   const { items } = (await http.get('/accounts')).data;
   const accounts = Object.fromEntries(

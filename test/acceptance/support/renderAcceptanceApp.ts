@@ -1,13 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { AxiosError, getAdapter } from 'axios';
 
 import { saveTokens } from '../../../src/services/tokenStorage';
 import { createTransport } from '../../../src/services/transport';
-import { createFakeServices } from '../../support/createFakeServices';
+import {
+  createFakePickedFile,
+  createFakeServices,
+} from '../../support/createFakeServices';
 import { launchApp } from '../../support/renderApp';
-import { ID_PHOTO } from './members';
 import { API_URL } from './stack';
+
+const ID_PHOTO = createFakePickedFile(
+  'id.png',
+  readFileSync(path.resolve(__dirname, '../../../assets/splash.png')),
+);
 
 /** The production transport, except that nothing passes while network is disconnected. */
 function createSwitchableTransport(network) {
