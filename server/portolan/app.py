@@ -9,7 +9,7 @@ from sqlalchemy import make_url
 
 from portolan.auth.access import configure_authentication
 from portolan.auth.rate_limits import configure_rate_limits
-from portolan.core.database import db
+from portolan.core.database import READ_ONLY_BIND_KEY, db
 from portolan.core.error_handlers import register_error_handlers
 from portolan.core.events import socketio
 from portolan.core.openapi import configure_openapi
@@ -23,6 +23,8 @@ from portolan.worker import create_celery_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 256 * 1024
+# JIT compilation takes longer than any of our queries.
+CONNECTION_OPTIONS = "-c jit=off -c timezone=UTC"
 
 
 def create_app(settings: Settings, partners: Partners) -> APIFlask:
@@ -67,16 +69,26 @@ def disable_caching(response: Response) -> Response:
 
 def configure_database(app: APIFlask, settings: Settings) -> None:
     database_url = make_url(settings.database_url.get_secret_value())
-    app.config["SQLALCHEMY_DATABASE_URI"] = database_url.set(
-        drivername="postgresql+psycopg"
-    )
-    # hide_parameters keeps account numbers out of logged exceptions.
-    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+    engine_options = {
+        "url": database_url.set(drivername="postgresql+psycopg"),
+        # Keeps account numbers out of logged exceptions.
         "hide_parameters": True,
         "pool_size": 10,
         "max_overflow": 0,
-        # JIT compilation takes longer than any of our queries.
-        "connect_args": {"options": "-c jit=off"},
+        "connect_args": {"options": CONNECTION_OPTIONS},
+    }
+    # READ COMMITTED takes a snapshot per statement, so a read needs no transaction. That
+    # saves BEGIN and the final ROLLBACK, on which psycopg drops its prepared statements.
+    read_only_options = {
+        "isolation_level": "AUTOCOMMIT",
+        "skip_autocommit_rollback": True,
+        "connect_args": {
+            "options": f"{CONNECTION_OPTIONS} -c default_transaction_read_only=on"
+        },
+    }
+    app.config["SQLALCHEMY_BINDS"] = {
+        None: engine_options,
+        READ_ONLY_BIND_KEY: engine_options | read_only_options,
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

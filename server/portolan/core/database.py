@@ -8,14 +8,27 @@ from decimal import Decimal
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
+from flask import has_request_context, request
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Numeric, Text, event
+from flask_sqlalchemy.session import Session
+from sqlalchemy import (
+    DateTime,
+    Engine,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Numeric,
+    Text,
+    event,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry
+from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from portolan.core.clock import get_now
 
 logger = logging.getLogger(__name__)
+
+READ_ONLY_BIND_KEY = "read_only"
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -55,7 +68,21 @@ class Base(DeclarativeBase):
     )
 
 
-db = SQLAlchemy(model_class=Base, session_options={"expire_on_commit": False})
+class RoutingSession(Session):
+    """Sends the queries of GET routes to the read-only engine."""
+
+    def get_bind(self, *_args: Any, **_kwargs: Any) -> Engine:
+        # A Socket.IO handler also runs in a GET request, which has no endpoint.
+        is_get_route = (
+            has_request_context() and request.method == "GET" and request.endpoint
+        )
+        return db.engines[READ_ONLY_BIND_KEY if is_get_route else None]
+
+
+db: SQLAlchemy = SQLAlchemy(
+    model_class=Base,
+    session_options={"class_": RoutingSession, "expire_on_commit": False},
+)
 
 
 def call_after_commit(callback: Callable[[], object]) -> None:

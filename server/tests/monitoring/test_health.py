@@ -2,14 +2,13 @@ import socket
 from unittest.mock import patch
 
 from pydantic import SecretStr
+from sqlalchemy import Engine
 from sqlalchemy.exc import OperationalError
-
-from portolan.core.database import db
 
 
 def patch_database_outage():
     error = OperationalError("SELECT 1", None, ConnectionRefusedError())
-    return patch.object(db.engine, "connect", side_effect=error)
+    return patch.object(Engine, "connect", side_effect=error)
 
 
 def test_readiness_reports_both_services(anonymous_client):
