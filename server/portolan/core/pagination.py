@@ -1,5 +1,6 @@
 """Keyset pagination over (created_at, id), newest first."""
 
+import json
 from collections.abc import Sequence
 from datetime import UTC, datetime
 from typing import Annotated, Protocol, TypeVar, TypeVarTuple
@@ -68,3 +69,8 @@ def split_page(rows: Sequence[RowT], limit: int) -> tuple[Sequence[RowT], str | 
     """Return one page and the next cursor from rows that were queried with limit + 1."""
     next_cursor = encode_cursor(rows[limit - 1]) if len(rows) > limit else None
     return rows[:limit], next_cursor
+
+
+def format_page_json(items: Sequence[str], next_cursor: str | None) -> str:
+    """Return the body of a list response from items that are already JSON text."""
+    return f'{{"items":[{",".join(items)}],"nextCursor":{json.dumps(next_cursor)}}}'

@@ -1,10 +1,11 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from portolan.auth.access import get_current_user, get_current_user_id
 from portolan.core.database import db
-from portolan.transactions import activity, service
+from portolan.transactions import activity, service, summary
 from portolan.transactions.schemas import (
     ActivitySummary,
     TransactionFilters,
@@ -19,15 +20,16 @@ blueprint = APIBlueprint("transactions", __name__, tag="Transactions")
 @blueprint.get("/transactions")
 @blueprint.input(TransactionQuery, location="query", arg_name="query")
 @blueprint.output(TransactionPage)
-def list_transactions(query: TransactionQuery) -> TransactionPage:
-    return activity.list_transactions(get_current_user(), query)
+def list_transactions(query: TransactionQuery) -> Response:
+    page_json = activity.load_page_json(get_current_user_id(), query)
+    return Response(page_json, mimetype="application/json")
 
 
 @blueprint.get("/transactions/summary")
 @blueprint.input(TransactionFilters, location="query", arg_name="filters")
 @blueprint.output(ActivitySummary)
 def get_activity_summary(filters: TransactionFilters) -> ActivitySummary:
-    return activity.summarize_activity(get_current_user(), filters)
+    return summary.summarize_activity(get_current_user(), filters)
 
 
 @blueprint.get("/transactions/<uuid:transaction_id>")

@@ -1,8 +1,13 @@
 from datetime import UTC, datetime, timedelta
+from decimal import Decimal
 
 import pytest
 import time_machine
+from sqlalchemy import select, update
 
+from portolan.core.database import db
+from portolan.transactions.models import Transaction
+from portolan.transactions.schemas import TransactionListItem
 from tests.support.auth import create_client
 from tests.support.factories import (
     SWIFT_SUPPLIER,
@@ -64,6 +69,8 @@ def history_client(sandbox):
         ({"search": "MARKTE"}, ["euros"]),
         ({"search": "paid linden"}, ["paid"]),
         ({"search": "%"}, []),
+        ({"search": "pai_"}, []),
+        ({"search": "paid\\"}, []),
     ],
 )
 def test_list_applies_filters(history_client, query, expected_references):
@@ -84,6 +91,27 @@ def test_list_applies_filters(history_client, query, expected_references):
 )
 def test_summary_applies_filters(history_client, query, expected_summary):
     assert get_summary(history_client, **query) == expected_summary
+
+
+def test_list_items_equal_the_serialized_model(history_client):
+    transactions = db.session.scalars(
+        select(Transaction).order_by(Transaction.created_at.desc())
+    )
+    expected_items = [
+        TransactionListItem.model_validate(item).model_dump(mode="json")
+        for item in transactions
+    ]
+
+    assert history_client.get("/transactions").json["items"] == expected_items
+
+
+def test_list_formats_a_small_amount_without_an_exponent(member):
+    db.session.execute(update(Transaction).values(amount=Decimal("1E-18")))
+    db.session.commit()
+
+    [item] = member.client.get("/transactions").json["items"]
+
+    assert item["amount"] == "0.000000000000000001"
 
 
 def test_account_filter_excludes_payments_from_other_accounts(history_client):
