@@ -5,7 +5,7 @@ from functools import cached_property
 
 from portolan.assets.models import Asset, AssetKind
 from portolan.assets.service import get_enabled_assets
-from portolan.capabilities.limits import DailyUsage
+from portolan.capabilities.limits import DailyUsage, load_daily_usage
 from portolan.capabilities.models import Capability
 from portolan.capabilities.service import list_capabilities
 from portolan.ledger.models import LedgerAccount
@@ -42,7 +42,7 @@ class MemberContext:
 
     @cached_property
     def daily_usage(self) -> DailyUsage:
-        return DailyUsage(self.user)
+        return load_daily_usage(self.user)
 
     @cached_property
     def reserved_amounts(self) -> defaultdict[str, Decimal]:

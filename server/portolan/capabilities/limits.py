@@ -1,11 +1,11 @@
 """Per-transaction and daily limits, in the capability's currency and without fees."""
 
-from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum, auto
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import and_, bindparam, func, select
 
 from portolan.capabilities.models import Capability
 from portolan.core.database import db
@@ -14,19 +14,20 @@ from portolan.core.money import ZERO
 from portolan.transactions.models import Transaction, TransactionStatus
 from portolan.users.models import User
 
+COUNTS_TOWARD_DAILY_LIMIT = and_(
+    Transaction.user_id == bindparam("user_id"),
+    Transaction.created_at >= bindparam("start_of_day"),
+    Transaction.limit_amount.is_not(None),
+    Transaction.status != TransactionStatus.FAILED,
+    Transaction.status != TransactionStatus.CANCELLED,
+)
 SELECT_DAILY_TOTALS = (
     select(
         Transaction.rail,
         Transaction.limit_currency,
         func.sum(Transaction.limit_amount).label("total"),
     )
-    .where(
-        Transaction.user_id == bindparam("user_id"),
-        Transaction.created_at >= bindparam("start_of_day"),
-        Transaction.limit_amount.is_not(None),
-        Transaction.status != TransactionStatus.FAILED,
-        Transaction.status != TransactionStatus.CANCELLED,
-    )
+    .where(COUNTS_TOWARD_DAILY_LIMIT)
     .group_by(Transaction.rail, Transaction.limit_currency)
 )
 
@@ -57,24 +58,22 @@ class LimitExceededError(ApiError):
         )
 
 
+@dataclass(frozen=True)
 class DailyUsage:
-    """What the user has sent today under each capability."""
-
-    def __init__(self, user: User) -> None:
-        start_of_day = user.get_start_of_day(user.get_current_date())
-        rows = db.session.execute(
-            SELECT_DAILY_TOTALS, {"user_id": user.id, "start_of_day": start_of_day}
-        )
-        self.totals: defaultdict[tuple[str, str], Decimal] = defaultdict(
-            Decimal, {(row.rail, row.limit_currency): row.total for row in rows}
-        )
+    totals: dict[tuple[str | None, str | None], Decimal]
+    """What the user has sent today, by rail and currency."""
 
     def get_remaining_limit(self, capability: Capability) -> Decimal:
-        return max(
-            capability.daily_limit
-            - self.totals[capability.rail_code, capability.currency],
-            ZERO,
-        )
+        total = self.totals.get((capability.rail_code, capability.currency), ZERO)
+        return max(capability.daily_limit - total, ZERO)
+
+
+def load_daily_usage(user: User) -> DailyUsage:
+    start_of_day = user.get_start_of_day(user.get_current_date())
+    rows = db.session.execute(
+        SELECT_DAILY_TOTALS, {"user_id": user.id, "start_of_day": start_of_day}
+    )
+    return DailyUsage({(row.rail, row.limit_currency): row.total for row in rows})
 
 
 def check_payment_limits(

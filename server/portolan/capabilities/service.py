@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, exists, select
 
 from portolan.assets.models import Asset, AssetKind
-from portolan.capabilities.limits import DailyUsage
+from portolan.capabilities.limits import load_daily_usage
 from portolan.capabilities.models import Capability, Rail, RailType
 from portolan.capabilities.schemas import (
     CapabilityRequest,
@@ -28,7 +28,7 @@ def list_capabilities(user_id: UUID) -> Sequence[Capability]:
 
 
 def describe_capabilities(user: User) -> list[CapabilityResponse]:
-    usage = DailyUsage(user)
+    usage = load_daily_usage(user)
     return [
         CapabilityResponse(
             rail=capability.rail_code,

@@ -6,15 +6,15 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import (
     ScalarSelect,
+    Select,
     SQLColumnExpression,
+    and_,
     bindparam,
-    func,
-    insert,
     select,
-    update,
 )
 
 from portolan.assets.models import Asset
+from portolan.core.clock import get_now
 from portolan.core.database import db
 from portolan.core.errors import NotFoundError
 from portolan.core.money import ZERO
@@ -24,26 +24,16 @@ from portolan.ledger.models import (
     EntryType,
     LedgerAccount,
     LedgerEntry,
-    SystemAccount,
 )
+from portolan.ledger.posting_query import POST_ENTRIES
 from portolan.users.models import User
 
-# greatest() keeps an account's booking dates in entry order when server clocks differ.
-UPDATE_BALANCE = (
-    update(LedgerAccount)
-    .where(LedgerAccount.id == bindparam("account_id"))
-    .values(
-        balance=LedgerAccount.balance + bindparam("amount"),
-        last_booking_date=func.greatest(
-            LedgerAccount.last_booking_date, bindparam("current_date")
-        ),
-    )
-    .returning(LedgerAccount)
-    .execution_options(synchronize_session=False, populate_existing=True)
+IS_OPEN_ACCOUNT = and_(
+    LedgerAccount.user_id == bindparam("user_id"),
+    LedgerAccount.status != AccountStatus.CLOSED,
 )
-# RETURNING makes SQLAlchemy send all rows in one statement, which the balance trigger needs.
-INSERT_ENTRIES = (
-    insert(LedgerEntry).returning(LedgerEntry.id).execution_options(dml_strategy="raw")
+SELECT_OPEN_ACCOUNTS = (
+    select(LedgerAccount).where(IS_OPEN_ACCOUNT).order_by(LedgerAccount.asset_id)
 )
 
 
@@ -67,14 +57,7 @@ def get_ledger_account(user_id: UUID, account_id: UUID) -> LedgerAccount:
 
 def get_open_accounts(user_id: UUID) -> dict[str, LedgerAccount]:
     """Return the user's active and frozen accounts by asset ID."""
-    accounts = db.session.scalars(
-        select(LedgerAccount)
-        .where(
-            LedgerAccount.user_id == user_id,
-            LedgerAccount.status != AccountStatus.CLOSED,
-        )
-        .order_by(LedgerAccount.asset_id)
-    )
+    accounts = db.session.scalars(SELECT_OPEN_ACCOUNTS, {"user_id": user_id})
     return {account.asset_id: account for account in accounts}
 
 
@@ -85,48 +68,28 @@ def post_ledger_entries(
     amount: Decimal,
     fee: Decimal = ZERO,
     transaction_id: UUID | None = None,
-) -> UUID:
-    """Change the account's balance by amount - fee, and return the posting ID.
+    statement: Select[int] = POST_ENTRIES,
+) -> None:
+    """Change the account's balance by amount - fee. The caller holds the user's lock.
 
-    amount is negative for a debit. The caller holds the user's lock.
+    amount is negative for a debit. statement is POST_ENTRIES, to which the caller can add
+    writes that depend on the new entries.
     """
-    balance_change = amount - fee
-    account = db.session.scalars(
-        UPDATE_BALANCE,
-        {
-            "account_id": account_id,
-            "amount": balance_change,
-            "current_date": user.get_current_date(),
-        },
-    ).one()
-    posting_id = uuid4()
-    empty_entry = {
-        "posting_id": posting_id,
+    parameters = {
+        "posting_id": uuid4(),
         "transaction_id": transaction_id,
-        "type": entry_type,
-        "asset_id": account.asset_id,
-        "booking_date": account.last_booking_date,
-        "account_id": None,
-        "system_account": None,
-        "fee": ZERO,
-        "balance": None,
+        "account_id": account_id,
+        "entry_type": entry_type,
+        "amount": amount,
+        "fee": fee,
+        "current_date": user.get_current_date(),
+        "current_time": get_now(),
     }
-    entries = [
-        empty_entry
-        | {
-            "account_id": account_id,
-            "amount": balance_change,
-            "fee": fee,
-            "balance": account.balance,
-        },
-        empty_entry | {"system_account": SystemAccount.CLEARING, "amount": -amount},
-    ]
-    if fee:
-        entries.append(
-            empty_entry | {"system_account": SystemAccount.FEES, "amount": fee}
-        )
-    db.session.execute(INSERT_ENTRIES, entries)
-    return posting_id
+    # one() raises if account_id does not exist.
+    db.session.execute(statement, parameters).one()
+    account_key = db.session.identity_key(LedgerAccount, account_id)
+    if loaded_account := db.session.identity_map.get(account_key):
+        db.session.expire(loaded_account, ["balance", "last_booking_date"])
 
 
 def select_closing_balance(

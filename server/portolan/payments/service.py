@@ -3,14 +3,14 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import select
 
 from portolan.bank_transfers.quoting import normalize_bank_reference
 from portolan.capabilities.context import MemberContext
 from portolan.core.clock import get_now
 from portolan.core.database import db
-from portolan.core.errors import NotFoundError
 from portolan.payments.channels import CHANNEL_HANDLERS
+from portolan.payments.quote_state import load_quote_state
 from portolan.quotes.checks import check_quotes
 from portolan.quotes.errors import (
     QuoteExpiredError,
@@ -24,25 +24,14 @@ from portolan.transactions.service import get_transaction
 from portolan.users.models import User
 from portolan.users.service import lock_user
 
-SELECT_QUOTE = (
-    select(Quote, Transaction.id, Supplier.version)
-    .outerjoin(Transaction, Transaction.quote_id == Quote.id)
-    .outerjoin(Supplier, Supplier.id == Quote.supplier_id)
-    .where(Quote.id == bindparam("quote_id"), Quote.user_id == bindparam("user_id"))
-)
-
 
 def create_payment(
     user_id: UUID, quote_id: UUID, reference: str | None = None
 ) -> Transaction:
     """Confirm a quote. Repeating the call returns the same transaction, even after expiry."""
     user = lock_user(user_id)
-    row = db.session.execute(
-        SELECT_QUOTE, {"quote_id": quote_id, "user_id": user_id}
-    ).first()
-    if row is None:
-        raise NotFoundError("quote", quote_id)
-    quote, transaction_id, supplier_version = row
+    state = load_quote_state(user, quote_id)
+    quote, transaction_id = state.quote, state.transaction_id
     reference = resolve_reference(quote, reference)
 
     if transaction_id:
@@ -54,8 +43,8 @@ def create_payment(
             )
         return transaction
 
-    check_quote_is_current(quote, supplier_version)
-    check_quotes(MemberContext(user), [quote])
+    check_quote_is_current(quote, state.supplier_version)
+    check_quotes(state.context, [quote])
     return start_transaction(user, quote, reference, batch_row_id=None)
 
 

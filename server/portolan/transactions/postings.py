@@ -7,12 +7,14 @@ from portolan.core.money import ZERO
 from portolan.ledger.models import EntryType
 from portolan.ledger.service import post_ledger_entries
 from portolan.transactions.models import Direction, Transaction
-from portolan.transactions.totals import add_posting_to_totals
+from portolan.transactions.totals import POST_ENTRIES_AND_TOTALS
 from portolan.users.models import User
 
 
 def post_debit(user: User, transaction: Transaction) -> None:
-    transaction.is_debited = True
+    # Assigning an unchanged value would still cause a flush.
+    if not transaction.is_debited:
+        transaction.is_debited = True
     post_amount(
         user,
         transaction,
@@ -64,7 +66,12 @@ def post_amount(
     amount: Decimal,
     fee: Decimal = ZERO,
 ) -> None:
-    posting_id = post_ledger_entries(
-        user, account_id, entry_type, amount, fee, transaction.id
+    post_ledger_entries(
+        user,
+        account_id,
+        entry_type,
+        amount,
+        fee,
+        transaction.id,
+        POST_ENTRIES_AND_TOTALS,
     )
-    add_posting_to_totals(transaction.id, posting_id)

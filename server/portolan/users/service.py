@@ -1,10 +1,14 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from portolan.core.database import db
 from portolan.core.errors import NotFoundError
 from portolan.users.models import User
+
+LOCK_USER = (
+    select(User).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+)
 
 
 def get_user(user_id: UUID) -> User:
@@ -31,9 +35,7 @@ def lock_user(user_id: UUID) -> User:
     """
     db.session.flush()
     db.session.expire_all()
-    return db.session.scalars(
-        select(User).where(User.id == user_id).with_for_update(key_share=True)
-    ).one()
+    return db.session.scalars(LOCK_USER, {"user_id": user_id}).one()
 
 
 def lock_user_by_email(email: str) -> User:

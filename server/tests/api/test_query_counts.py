@@ -1,14 +1,13 @@
 import pytest
-from sqlalchemy import event
+from sqlalchemy import Engine, event
 
 from dev.api_examples import banking, batches, identity, wallets
 from dev.api_examples.operations import OPERATIONS
 from dev.api_examples.registry import prepare_request
-from portolan.core.database import db
 
 # Each count includes the query that authenticates the request.
 EXPECTED_QUERY_COUNTS = {
-    "createPayment": 11,
+    "createPayment": 6,
     "createQuote": 10,
     "getActivitySummary": 4,
     "getBatch": 3,
@@ -26,7 +25,7 @@ EXPECTED_QUERY_COUNTS = {
     "listStatements": 2,
     "listSuppliers": 6,
     "listTransactionSteps": 3,
-    "listTransactions": 4,
+    "listTransactions": 3,
     "listVaults": 8,
 }
 
@@ -47,11 +46,11 @@ def count_queries(member, operation_id):
     def record_statement(statement, **_):
         statements.append(statement)
 
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:
         response = OPERATIONS[operation_id].send_request(member.client, request)
     finally:
-        event.remove(db.engine, "before_cursor_execute", record_statement)
+        event.remove(Engine, "before_cursor_execute", record_statement)
     assert response.is_success, response.text
     return len(statements)
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 import pytest
 import time_machine
 from sqlalchemy import delete, select, update
-from sqlalchemy.exc import IntegrityError
+from sqlalchemy.exc import IntegrityError, NoResultFound
 
 from portolan.core.clock import get_now
 from portolan.core.database import db
@@ -77,6 +77,19 @@ def test_payment_splits_into_clearing_and_fees(member, supplier):
         "clearing": "100.00",
         "fees": "0.35",
     }
+
+
+def test_posting_to_an_unknown_account_is_rejected(member):
+    with pytest.raises(NoResultFound):
+        post_ledger_entries(member.user, uuid4(), EntryType.CREDIT, Decimal(1))
+
+
+def test_posting_updates_a_loaded_account(member):
+    account = get_fiat_account(member.user).ledger_account
+
+    post_ledger_entries(member.user, account.id, EntryType.CREDIT, Decimal("0.01"))
+
+    assert account.balance == Decimal("1000.01")
 
 
 def test_booking_date_does_not_precede_an_earlier_entry(member):
