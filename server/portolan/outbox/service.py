@@ -8,6 +8,7 @@ from uuid import UUID, uuid4
 from flask import current_app
 from pydantic import validate_call
 from pydantic_core import to_jsonable_python
+from sqlalchemy import insert
 
 from portolan.core.clock import get_now
 from portolan.core.database import call_after_commit, db
@@ -17,6 +18,8 @@ from portolan.outbox.models import OutboxMessage
 Params = ParamSpec("Params")
 
 PROCESS_TASK_NAME = "outbox.process_message"
+FAN_OUT_TASK_NAME = "outbox.fan_out_messages"
+INSERT_MESSAGE = insert(OutboxMessage)
 
 handlers: dict[str, Callable[..., None]] = {}
 
@@ -37,22 +40,30 @@ def enqueue_message(
     handler: Callable[Params, None], *args: Params.args, **kwargs: Params.kwargs
 ) -> None:
     """Run handler in a worker after the commit, and retry until it succeeds."""
-    # The callback cannot read message.id, which lock_user may have expired by then.
     message_id = uuid4()
-    message = OutboxMessage(
-        id=message_id,
-        handler_name=handler.__name__,
-        arguments=to_jsonable_python(
-            signature(handler).bind(*args, **kwargs).arguments
-        ),
+    arguments = signature(handler).bind(*args, **kwargs).arguments
+    db.session.connection().execute(
+        INSERT_MESSAGE,
+        {
+            "id": message_id,
+            "handler_name": handler.__name__,
+            "arguments": to_jsonable_python(arguments),
+        },
     )
-    db.session.add(message)
-    celery_app = current_app.extensions["celery"]
-    call_after_commit(
-        lambda: celery_app.send_task(
-            PROCESS_TASK_NAME, [str(message_id)], retry=False, ignore_result=True
+    db.session.info.setdefault("message_ids", []).append(str(message_id))
+    call_after_commit(notify_workers)
+
+
+def notify_workers() -> None:
+    """Send one task for all messages of a commit. A batch commits up to 1,000.
+
+    The IDs can include messages that were rolled back, which the worker skips.
+    """
+    if message_ids := db.session.info.pop("message_ids", None):
+        task_name = PROCESS_TASK_NAME if len(message_ids) == 1 else FAN_OUT_TASK_NAME
+        current_app.extensions["celery"].send_task(
+            task_name, message_ids, retry=False, ignore_result=True
         )
-    )
 
 
 def retry_message(message_id: UUID) -> OutboxMessage:

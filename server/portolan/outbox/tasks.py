@@ -10,7 +10,7 @@ from sqlalchemy import select, update
 from portolan.core.clock import get_now
 from portolan.core.database import db
 from portolan.outbox.models import OutboxMessage
-from portolan.outbox.service import PROCESS_TASK_NAME, handlers
+from portolan.outbox.service import FAN_OUT_TASK_NAME, PROCESS_TASK_NAME, handlers
 
 logger = logging.getLogger(__name__)
 
@@ -45,6 +45,12 @@ def process_message(message_id: str) -> None:
         db.session.rollback()
         schedule_retry(UUID(message_id), attempt_count, error)
     db.session.commit()
+
+
+@shared_task(name=FAN_OUT_TASK_NAME)
+def fan_out_messages(*message_ids: str) -> None:
+    for message_id in message_ids:
+        process_message.delay(message_id)
 
 
 def schedule_retry(message_id: UUID, attempt_count: int, error: Exception) -> None:

@@ -9,7 +9,7 @@ from portolan.core.clock import get_now
 from portolan.core.database import db
 from portolan.mail.service import VerifiedConnection, enqueue_mail
 from portolan.outbox.models import OutboxMessage
-from portolan.outbox.tasks import process_due_messages
+from portolan.outbox.tasks import process_due_messages, process_message
 from tests.support.concurrency import run_concurrently
 from tests.support.outbox import process_outbox
 
@@ -31,6 +31,20 @@ def test_task_is_sent_only_after_the_commit(send_task):
     db.session.commit()
 
     assert send_task.call_count == 1
+
+
+def test_one_task_runs_every_message_of_a_commit(
+    app, send_task, sent_mail, monkeypatch
+):
+    monkeypatch.setattr(process_message, "delay", process_message.run)
+    enqueue_test_mail()
+    enqueue_test_mail()
+    db.session.commit()
+
+    [((task_name, arguments), _)] = send_task.call_args_list
+    app.extensions["celery"].tasks[task_name].run(*arguments)
+
+    assert len(sent_mail) == 2
 
 
 def test_rollback_discards_the_task(send_task):
