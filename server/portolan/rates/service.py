@@ -6,9 +6,9 @@ from decimal import Decimal
 
 from sqlalchemy import (
     ColumnElement,
-    ScalarSelect,
     SQLColumnExpression,
     case,
+    func,
     select,
     true,
 )
@@ -107,13 +107,18 @@ def select_rate(
 
 def select_usd_price(
     asset_id: SQLColumnExpression[str] | str, rate_date: SQLColumnExpression[date]
-) -> ScalarSelect[Decimal]:
+) -> ColumnElement[Decimal]:
     """Select the asset's last price on or before rate_date."""
-    return (
+    prices = (
         select(DailyRate.usd_price)
-        .where(DailyRate.asset_id == asset_id, DailyRate.rate_date <= rate_date)
+        .where(DailyRate.asset_id == asset_id)
+        .correlate_except(DailyRate)
+    )
+    # Nearly every date has a price, and an equality lookup is faster than a range scan.
+    exact_price = prices.where(DailyRate.rate_date == rate_date)
+    earlier_price = (
+        prices.where(DailyRate.rate_date < rate_date)
         .order_by(DailyRate.rate_date.desc())
         .limit(1)
-        .correlate_except(DailyRate)
-        .scalar_subquery()
     )
+    return func.coalesce(exact_price.scalar_subquery(), earlier_price.scalar_subquery())

@@ -61,15 +61,33 @@ class Transaction(Base):
     __tablename__ = "transactions"
     __table_args__ = (
         Index(None, "user_id", "created_at", "id"),
-        Index(None, "user_id", "status", "created_at", "id"),
-        Index(None, "user_id", "direction", "created_at", "id"),
-        Index(None, "user_id", "currency", "created_at", "id"),
+        # The columns after "id" let a second Activity filter skip rows within the index.
         Index(
-            None,
+            "ix_transactions_status",
+            "user_id",
+            "status",
+            "created_at",
+            "id",
+            "direction",
+            "currency",
+        ),
+        Index(
+            "ix_transactions_direction",
+            "user_id",
+            "direction",
+            "created_at",
+            "id",
+            "currency",
+        ),
+        Index("ix_transactions_currency", "user_id", "currency", "created_at", "id"),
+        Index(
+            "ix_transactions_currency_out",
             "user_id",
             "currency_out",
             "created_at",
             "id",
+            "status",
+            "direction",
             postgresql_where=text("currency_out <> currency"),
         ),
         Index(
