@@ -749,8 +749,8 @@ def upgrade() -> None:
         sa.Column(
             "format",
             sa.Enum(
-                "csv",
                 "pdf",
+                "csv",
                 "xero",
                 "quickbooks",
                 "camt053",
@@ -922,11 +922,36 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_transactions_currency",
+        "transactions",
+        ["user_id", "currency", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_transactions_currency_out",
+        "transactions",
+        ["user_id", "currency_out", "created_at", "id", "status", "direction"],
+        unique=False,
+        postgresql_where=sa.text("currency_out <> currency"),
+    )
+    op.create_index(
+        "ix_transactions_direction",
+        "transactions",
+        ["user_id", "direction", "created_at", "id", "currency"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_transactions_external_id"),
         "transactions",
         ["external_id"],
         unique=True,
         postgresql_where=sa.text("external_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_transactions_status",
+        "transactions",
+        ["user_id", "status", "created_at", "id", "direction", "currency"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_transactions_supplier_id_created_at"),
@@ -946,31 +971,6 @@ def upgrade() -> None:
         op.f("ix_transactions_user_id_created_at_id"),
         "transactions",
         ["user_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_transactions_user_id_currency_created_at_id"),
-        "transactions",
-        ["user_id", "currency", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_transactions_user_id_currency_out_created_at_id"),
-        "transactions",
-        ["user_id", "currency_out", "created_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("currency_out <> currency"),
-    )
-    op.create_index(
-        op.f("ix_transactions_user_id_direction_created_at_id"),
-        "transactions",
-        ["user_id", "direction", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_transactions_user_id_status_created_at_id"),
-        "transactions",
-        ["user_id", "status", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1283,22 +1283,6 @@ def downgrade() -> None:
     op.drop_table("wallet_challenges")
     op.drop_table("vault_positions")
     op.drop_index(
-        op.f("ix_transactions_user_id_status_created_at_id"), table_name="transactions"
-    )
-    op.drop_index(
-        op.f("ix_transactions_user_id_direction_created_at_id"),
-        table_name="transactions",
-    )
-    op.drop_index(
-        op.f("ix_transactions_user_id_currency_out_created_at_id"),
-        table_name="transactions",
-        postgresql_where=sa.text("currency_out <> currency"),
-    )
-    op.drop_index(
-        op.f("ix_transactions_user_id_currency_created_at_id"),
-        table_name="transactions",
-    )
-    op.drop_index(
         op.f("ix_transactions_user_id_created_at_id"), table_name="transactions"
     )
     op.drop_index(
@@ -1311,11 +1295,19 @@ def downgrade() -> None:
         table_name="transactions",
         postgresql_where=sa.text("supplier_id IS NOT NULL"),
     )
+    op.drop_index("ix_transactions_status", table_name="transactions")
     op.drop_index(
         op.f("ix_transactions_external_id"),
         table_name="transactions",
         postgresql_where=sa.text("external_id IS NOT NULL"),
     )
+    op.drop_index("ix_transactions_direction", table_name="transactions")
+    op.drop_index(
+        "ix_transactions_currency_out",
+        table_name="transactions",
+        postgresql_where=sa.text("currency_out <> currency"),
+    )
+    op.drop_index("ix_transactions_currency", table_name="transactions")
     op.drop_index(
         op.f("ix_transactions_batch_row_id"),
         table_name="transactions",
