@@ -17,6 +17,7 @@ KIND_LABELS = {
     "network_fee": "Network fee",
     "opening_balance": "Balance when connected",
     "wallet_removal": "Balance when removed",
+    "adjustment": "Adjustment to the on-chain balance",
 }
 
 

@@ -151,7 +151,9 @@ def build_row(entries: Sequence[Entry]) -> StatementRow:
         posting_id=entry.posting_id,
         entry_type=entry.type,
         booking_date=entry.booking_date,
-        kind=entry.type if entry.type in KIND_ENTRY_TYPES else entry.kind,
+        kind=entry.type
+        if entry.type in KIND_ENTRY_TYPES
+        else entry.kind or "adjustment",
         status=entry.status or TransactionStatus.COMPLETED,
         rail=entry.rail,
         counterparty_name=entry.counterparty_name or "",
