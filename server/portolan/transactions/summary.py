@@ -37,8 +37,8 @@ def summarize_activity(user: User, filters: TransactionFilters) -> ActivitySumma
 def select_filtered_totals(user: User, filters: TransactionFilters) -> Subquery:
     totals = DailyTotal.__table__
     if patterns := build_search_patterns(filters.search):
-        is_match = MATCHES_PATTERNS.params(patterns=patterns)
-        totals = select_entry_totals().where(is_match).subquery()
+        matching_totals = select_entry_totals().where(MATCHES_PATTERNS)
+        totals = matching_totals.params(patterns=patterns).subquery()
     statement = (
         select(
             totals.c.booking_date,
