@@ -43,5 +43,5 @@ export const browserSharing: Sharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
-  deleteSharedFiles: () => undefined,
+  deleteCachedFiles: () => undefined,
 };

@@ -22,7 +22,7 @@ function clearUserState(reason?: SessionEndReason): AppThunk<Promise<void>> {
     try {
       await flushPersistedState();
     } finally {
-      services.sharing.deleteSharedFiles();
+      services.sharing.deleteCachedFiles();
     }
   };
 }

@@ -40,8 +40,8 @@ export interface Sharing {
   shareText(text: string): Promise<void>;
   /** Writes file to the cache directory and opens the share sheet. */
   shareFile(file: SharedFile): Promise<void>;
-  /** Deletes every file that shareFile wrote. */
-  deleteSharedFiles(): void;
+  /** Deletes every file that shareFile wrote, and the copies of picked photos and documents. */
+  deleteCachedFiles(): void;
 }
 
 export interface PickedFile {

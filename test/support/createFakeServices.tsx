@@ -63,7 +63,7 @@ export function createFakeServices(overrides: Partial<AppServices> = {}) {
     sharing: {
       shareText: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
-      deleteSharedFiles: jest.fn(),
+      deleteCachedFiles: jest.fn(),
     },
     photoPicker: {
       pickPhoto: jest.fn(async () => ({

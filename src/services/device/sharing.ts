@@ -4,9 +4,13 @@ import { Share } from 'react-native';
 
 import type { Sharing } from '../../types/services';
 
-function getOutputDirectory(): Directory {
-  return new Directory(Paths.cache, 'shared-files');
-}
+const OUTPUT_DIRECTORY_NAME = 'shared-files';
+/** The cache subdirectories in which Expo's pickers leave ID photos and CSV files. */
+const PICKER_DIRECTORY_NAMES = [
+  'ImagePicker',
+  'ImageManipulator',
+  'DocumentPicker',
+];
 
 export const sharing: Sharing = {
   async shareText(text) {
@@ -15,7 +19,7 @@ export const sharing: Sharing = {
 
   // The file outlives the call, because on Android the receiving app reads it after the share sheet closes.
   async shareFile({ name, mimeType, content }) {
-    const outputDirectory = getOutputDirectory();
+    const outputDirectory = new Directory(Paths.cache, OUTPUT_DIRECTORY_NAME);
     outputDirectory.create({ idempotent: true });
     const file = new File(outputDirectory, name.replace(/[^\w.-]+/g, '-'));
     file.create({ overwrite: true });
@@ -23,10 +27,12 @@ export const sharing: Sharing = {
     await shareAsync(file.uri, { mimeType });
   },
 
-  deleteSharedFiles() {
-    const outputDirectory = getOutputDirectory();
-    if (outputDirectory.exists) {
-      outputDirectory.delete();
+  deleteCachedFiles() {
+    for (const name of [OUTPUT_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
     }
   },
 };

@@ -114,7 +114,7 @@ describe('sign-out', () => {
 
     expect(services.secureStorage.entries.size).toBe(0);
     expect(await AsyncStorage.getItem(STORAGE_KEY)).not.toContain('84370.50');
-    expect(services.sharing.deleteSharedFiles).toHaveBeenCalled();
+    expect(services.sharing.deleteCachedFiles).toHaveBeenCalled();
   });
 
   test('keeps a pending response from the next user', async () => {

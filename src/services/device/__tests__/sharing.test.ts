@@ -4,15 +4,16 @@ import { Share } from 'react-native';
 import { sharing } from '../sharing';
 
 const mockFiles = new Map();
+const mockDirectoryNames = new Set();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   Directory: jest.fn((parent, name) => ({
     uri: `${parent}/${name}`,
-    exists: mockFiles.size > 0,
-    create: jest.fn(),
-    delete: () => mockFiles.clear(),
+    exists: mockDirectoryNames.has(name),
+    create: () => mockDirectoryNames.add(name),
+    delete: () => mockDirectoryNames.delete(name),
   })),
   File: jest.fn((directory, name) => ({
     uri: `${directory.uri}/${name}`,
@@ -27,7 +28,10 @@ const statement = {
   content: new Uint8Array([0xef, 0xbb, 0xbf]),
 };
 
-beforeEach(() => mockFiles.clear());
+beforeEach(() => {
+  mockFiles.clear();
+  mockDirectoryNames.clear();
+});
 
 test('opens the share sheet with the written file', async () => {
   await sharing.shareFile(statement);
@@ -48,9 +52,17 @@ test('replaces path separators in the file name', async () => {
 test('deletes the shared files', async () => {
   await sharing.shareFile(statement);
 
-  sharing.deleteSharedFiles();
+  sharing.deleteCachedFiles();
 
-  expect(mockFiles.size).toBe(0);
+  expect(mockDirectoryNames.size).toBe(0);
+});
+
+test('deletes picked photos and keeps other caches', () => {
+  mockDirectoryNames.add('ImagePicker').add('fonts');
+
+  sharing.deleteCachedFiles();
+
+  expect([...mockDirectoryNames]).toEqual(['fonts']);
 });
 
 test('shares text through the system share sheet', async () => {
