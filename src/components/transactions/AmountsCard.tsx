@@ -4,6 +4,7 @@ import { Card, DetailRow } from '../common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { TransactionResponse } from '../../store/api/generated';
+import { isZeroAmount } from '../../utils/amounts';
 import {
   isPending,
   isVaultTransaction,
@@ -93,7 +94,9 @@ export function AmountsCard({ transaction }: AmountsCardProps) {
       />
       <DetailRow
         label={t('transactions.detail.fee')}
-        value={formatAmount(fee, currency)}
+        value={
+          isZeroAmount(fee) ? t('review.noFee') : formatAmount(fee, currency)
+        }
       />
       {transaction.direction !== 'in' && (
         <DetailRow
