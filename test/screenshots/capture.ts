@@ -2,8 +2,9 @@ import path from 'node:path';
 
 import type { CDPSession, Page, Request } from 'playwright-core';
 
-import { API_URL, waitUntil } from '../acceptance/support/stack';
+import { waitUntil } from '../acceptance/support/stack';
 import { VIEWPORTS } from '../browser/helpers';
+import { isApiUrl } from './responses';
 
 /** Covers a sheet's animation and the debounce of a search field. */
 const TRANSITION_DURATION_MS = 450;
@@ -30,7 +31,7 @@ export type CaptureState = (
 function trackPendingRequests(page: Page): Set<Request> {
   const requests = new Set<Request>();
   page.on('request', (request) => {
-    if (request.url().startsWith(API_URL)) {
+    if (isApiUrl(new URL(request.url()))) {
       requests.add(request);
     }
   });

@@ -3,8 +3,13 @@ import type { Page } from 'playwright-core';
 
 import { API_URL } from '../acceptance/support/stack';
 
+/** Compares ports, because the preview calls the API under the page's own host name. */
+export function isApiUrl(url: URL): boolean {
+  return url.port === new URL(API_URL).port;
+}
+
 function createUrlMatcher(pathPattern: RegExp) {
-  return (url: URL) => url.origin === API_URL && pathPattern.test(url.pathname);
+  return (url: URL) => isApiUrl(url) && pathPattern.test(url.pathname);
 }
 
 /** Replaces each response body with the result of transformBody. */

@@ -1,4 +1,4 @@
-/** Usage: npm run screenshots [-- FILTER], where FILTER is a part of a scenario name. */
+/** Usage: npm run screenshots [-- FILTER], where FILTER is a regular expression for scenario names. */
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -14,7 +14,7 @@ const CONCURRENT_PAGE_COUNT = 3;
 
 const filter = process.argv[2] ?? '';
 const selectedScenarios = Object.entries(SCENARIOS).filter(([name]) =>
-  name.includes(filter),
+  new RegExp(filter).test(name),
 );
 if (selectedScenarios.length === 0) {
   throw new Error(
