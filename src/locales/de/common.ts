@@ -29,7 +29,7 @@ export const common: Translations['common'] = {
   chartSummary:
     '{{title}}: von {{firstValue}} ({{firstLabel}}) auf {{lastValue}} ({{lastLabel}})',
   offline: {
-    title: 'Sie sind offline',
+    title: 'Keine Verbindung zu Portolan',
     asOf: 'Gespeicherte Daten, Stand: {{time}}',
   },
   disabledReason: {

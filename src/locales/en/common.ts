@@ -27,7 +27,7 @@ export const common = {
   chartSummary:
     '{{title}}: from {{firstValue}} ({{firstLabel}}) to {{lastValue}} ({{lastLabel}})',
   offline: {
-    title: 'You’re offline',
+    title: 'No connection to Portolan',
     asOf: 'Showing saved data as of {{time}}.',
   },
   disabledReason: {

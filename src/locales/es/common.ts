@@ -29,7 +29,7 @@ export const common: Translations['common'] = {
   chartSummary:
     '{{title}}: de {{firstValue}} ({{firstLabel}}) a {{lastValue}} ({{lastLabel}})',
   offline: {
-    title: 'Sin conexión',
+    title: 'Sin conexión con Portolan',
     asOf: 'Datos guardados. Última actualización: {{time}}',
   },
   disabledReason: {
