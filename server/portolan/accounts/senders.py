@@ -11,17 +11,26 @@ from portolan.core.errors import NotFoundError
 from portolan.core.text import fold_text
 from portolan.users.models import User
 
+# The SWIFT character set has no "&" and no umlauts, so banks drop them or spell them out.
+AMPERSAND_WORDS = {"and", "und"}
+UMLAUT_DIGRAPHS = str.maketrans({"ä": "ae", "ö": "oe", "ü": "ue"})
+
 
 def normalize_name(name: str) -> str:
     """Ignore case, accents, punctuation and word order, which banks all change."""
-    return " ".join(sorted(re.findall(r"[a-z0-9]+", fold_text(name).replace(".", ""))))
+    words = re.findall(r"[a-z0-9]+", fold_text(name).replace(".", ""))
+    return " ".join(sorted(word for word in words if word not in AMPERSAND_WORDS))
 
 
 def is_permitted_sender(user: User, sender_name: str) -> bool:
-    normalized_name = normalize_name(sender_name)
-    if user.holder_name and normalized_name == normalize_name(user.holder_name):
-        return True
-    return db.session.get(PermittedSender, (user.id, normalized_name)) is not None
+    permitted_names = [sender.name for sender in list_permitted_senders(user)]
+    if user.holder_name:
+        permitted_names.append(user.holder_name)
+    return normalize_name(sender_name) in {
+        normalize_name(spelling)
+        for name in permitted_names
+        for spelling in (name, name.lower().translate(UMLAUT_DIGRAPHS))
+    }
 
 
 def list_permitted_senders(user: User) -> Sequence[PermittedSender]:

@@ -68,6 +68,19 @@ def test_swift_from_the_users_own_account_is_credited(member):
     assert get_balance(member.user, "USD") == 70
 
 
+@pytest.mark.parametrize(
+    "sender_name",
+    ["MUELLER + SOEHNE GMBH", "MUELLER UND SOEHNE GMBH", "MULLER AND SOHNE GMBH"],
+)
+def test_swift_from_the_holders_transliterated_name_is_credited(member, sender_name):
+    member.user.company_name = "Müller & Söhne GmbH"
+    db.session.commit()
+
+    receive_deposit(member.user, "70.00", "USD", sender_name=sender_name)
+
+    assert get_balance(member.user, "USD") == 70
+
+
 def test_swift_from_a_permitted_sender_is_credited(member):
     run_ops(f"sender permit --email {member.user.email} --name 'Market, Inc.'")
 
