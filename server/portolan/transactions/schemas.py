@@ -61,6 +61,7 @@ class TransactionListItem(ResponseModel):
     counterparty_name: str | None
     """A name or a wallet address."""
     reference: str
+    related_transaction_id: UUID | None
     booking_date: date
     created_at: datetime
     updated_at: datetime
@@ -79,7 +80,6 @@ class TransactionResponse(TransactionListItem):
     supplier_id: UUID | None
     wallet_id: UUID | None
     vault_id: UUID | None
-    related_transaction_id: UUID | None
     charges: str | None
     uetr: UUID | None
     tx_hash: str | None

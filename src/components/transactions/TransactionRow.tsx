@@ -5,6 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useRootNavigation } from '../../navigation/useRootNavigation';
+import type { Translate } from '../../services/i18n';
 import type { TransactionListItem } from '../../store/api/generated';
 import { isZeroAmount } from '../../utils/amounts';
 import { formatNetworkName, getAssetNetwork } from '../../utils/assets';
@@ -21,9 +22,15 @@ interface TransactionRowProps {
   accountId?: string;
 }
 
-function formatSubtitle(transaction: TransactionListItem): string | null {
+function formatSubtitle(
+  transaction: TransactionListItem,
+  t: Translate,
+): string | null {
   if (isVaultTransaction(transaction)) {
     return transaction.counterpartyName;
+  }
+  if (transaction.direction === 'in' && transaction.relatedTransactionId) {
+    return joinDetails(t('transactions.returnCredit'), transaction.reference);
   }
   const network =
     getAssetNetwork(transaction.currencyOut) ??
@@ -49,7 +56,7 @@ export const TransactionRow = memo(function TransactionRow({
   return (
     <ListRow
       title={formatTransactionTitle(transaction, t)}
-      subtitle={formatSubtitle(transaction)}
+      subtitle={formatSubtitle(transaction, t)}
       footnote={
         hasCost
           ? t('transactions.cost', {

@@ -12,6 +12,7 @@ export const transactions: Translations['transactions'] = {
   },
   conversionTitle: '{{from}} in {{to}}',
   cost: 'Kosten {{amount}}',
+  returnCredit: 'Rückbuchung',
   today: 'Heute',
   yesterday: 'Gestern',
   nextPageFailed: 'Ältere Umsätze wurden nicht geladen.',

@@ -10,6 +10,7 @@ export const transactions = {
   },
   conversionTitle: '{{from}} to {{to}}',
   cost: 'Cost {{amount}}',
+  returnCredit: 'Sent back',
   today: 'Today',
   yesterday: 'Yesterday',
   nextPageFailed: 'Older transactions didn’t load.',

@@ -12,6 +12,7 @@ export const transactions: Translations['transactions'] = {
   },
   conversionTitle: '{{from}} a {{to}}',
   cost: 'Costo {{amount}}',
+  returnCredit: 'Devolución',
   today: 'Hoy',
   yesterday: 'Ayer',
   nextPageFailed: 'No se cargaron los movimientos anteriores.',

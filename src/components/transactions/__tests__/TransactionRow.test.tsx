@@ -67,6 +67,17 @@ test.each([
   expect(await screen.findByText(expectedTitle)).toBeVisible();
 });
 
+test('labels the credit from a returned payment', async () => {
+  await renderRow({
+    kind: 'incoming',
+    direction: 'in',
+    reference: 'PI-1',
+    relatedTransactionId: 'transaction-returned',
+  });
+
+  expect(await screen.findByText('Sent back · PI-1')).toBeVisible();
+});
+
 test('shows the conversion cost', async () => {
   await renderRow(CONVERSION);
 
