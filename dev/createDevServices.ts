@@ -20,6 +20,13 @@ function getDevApiUrl(): string {
   return `http://${host}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 }
 
+/** The seed data confirms `logins.deviceId` for the test logins. In a browser, `?device=NAME` selects another device. */
+function getDevDeviceId(): string {
+  const deviceName =
+    IS_BROWSER && new URLSearchParams(location.search).get('device');
+  return deviceName ? `${logins.deviceId}-${deviceName}` : logins.deviceId;
+}
+
 /** Expo Go and browsers lack the native snackbar, and importing its package there throws. */
 function selectSnackbar(): Snackbar {
   if (IS_BROWSER || !TurboModuleRegistry.get('RNSnackbar')) {
@@ -34,6 +41,8 @@ function selectSnackbar(): Snackbar {
 }
 
 export function createDevServices(): AppServices {
+  // Navigation replaces the URL, so the query is read before the first render.
+  const deviceId = getDevDeviceId();
   const platformServices = {
     ...expoServices,
     ...(IS_BROWSER && browserServices),
@@ -43,10 +52,9 @@ export function createDevServices(): AppServices {
     snackbar: selectSnackbar(),
     walletSigner: installSeededWallet(createWalletSigner(platformServices)),
     transport: createTransport(getDevApiUrl()),
-    // The seed data marks this device as confirmed for the test logins.
     deviceIdentity: {
       ...expoServices.deviceIdentity,
-      getDeviceId: async () => logins.deviceId,
+      getDeviceId: async () => deviceId,
     },
   };
 }
