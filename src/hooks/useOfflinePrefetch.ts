@@ -1,12 +1,17 @@
 import { transactionPagesApi } from '../store/api/transactionPages';
 import { useCurrentUser } from './useCurrentUser';
 
-const { getActivitySummary, getWallet, listAssets, listTransactionPages } =
-  transactionPagesApi.endpoints;
+const {
+  getActivitySummary,
+  getWallet,
+  listAssets,
+  listTransactionPages,
+  listVaults,
+} = transactionPagesApi.endpoints;
 
 /**
- * Keeps unfiltered Activity, the wallet and its receiving address available offline, even if
- * their screens are never opened.
+ * Keeps unfiltered Activity, the wallet, its receiving address and the vaults available offline,
+ * even if their screens are never opened.
  *
  * A single fetch would not do, because an invalidation deletes every query that has no subscriber.
  */
@@ -18,4 +23,5 @@ export function useOfflinePrefetch(): void {
   getActivitySummary.useQuerySubscription({});
   getWallet.useQuerySubscription(undefined, walletOptions);
   listAssets.useQuerySubscription(undefined, walletOptions);
+  listVaults.useQuerySubscription(undefined, walletOptions);
 }

@@ -6,6 +6,7 @@ from portolan.assets.models import AssetKind
 from portolan.capabilities.context import MemberContext
 from portolan.capabilities.models import ONCHAIN_RAIL, RAMP_RAIL, Rail, RailType
 from portolan.capabilities.service import can_send_to_country
+from portolan.ledger.models import AccountStatus
 from portolan.suppliers.models import PaymentMethod, Supplier
 from portolan.suppliers.schemas import PaymentOption, SavedSupplier, SupplierResponse
 
@@ -20,7 +21,7 @@ def describe_supplier(context: MemberContext, supplier: Supplier) -> SupplierRes
 def list_payment_options(
     context: MemberContext, supplier: Supplier
 ) -> list[PaymentOption]:
-    """Order by the supplier's default method, then by whether a conversion is needed."""
+    """Order by the supplier's default method. Conversions and frozen sources come last."""
     options = [
         *generate_bank_options(context, supplier),
         *generate_stablecoin_options(context, supplier),
@@ -29,6 +30,7 @@ def list_payment_options(
         (option for option in options if context.is_asset_available(option.to_asset)),
         key=lambda option: (
             option.method is not supplier.method,
+            context.accounts[option.from_asset].status is AccountStatus.FROZEN,
             option.from_asset != option.to_asset,
         ),
     )

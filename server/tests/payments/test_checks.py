@@ -91,6 +91,14 @@ def test_account_frozen_after_quoting_blocks_confirmation(member, supplier):
     assert confirm_quote(member.client, quote).json["code"] == "account_frozen"
 
 
+def test_frozen_account_is_not_the_default_source(member, supplier):
+    run_ops(f"account freeze --email {member.user.email} --currency EUR")
+
+    options = member.client.get(f"/suppliers/{supplier['id']}").json["paymentOptions"]
+
+    assert [option["fromAsset"] for option in options] == ["USD", "EUR"]
+
+
 def test_unfrozen_account_can_pay_again(member, supplier):
     for command in ("freeze", "unfreeze"):
         run_ops(f"account {command} --email {member.user.email} --currency EUR")
