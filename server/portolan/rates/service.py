@@ -9,6 +9,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     case,
     func,
+    literal,
     select,
     true,
 )
@@ -121,4 +122,7 @@ def select_usd_price(
         .order_by(DailyRate.rate_date.desc())
         .limit(1)
     )
-    return func.coalesce(exact_price.scalar_subquery(), earlier_price.scalar_subquery())
+    price = func.coalesce(
+        exact_price.scalar_subquery(), earlier_price.scalar_subquery()
+    )
+    return case((literal("USD") == asset_id, 1), else_=price)

@@ -1,6 +1,7 @@
 """The sums above the Activity list."""
 
-from sqlalchemy import Subquery, case, func, or_, select
+from sqlalchemy import Subquery, any_, case, func, select
+from sqlalchemy.dialects.postgresql import array
 
 from portolan.assets.service import get_asset
 from portolan.core.database import db
@@ -49,12 +50,9 @@ def select_filtered_totals(user: User, filters: TransactionFilters) -> Subquery:
         .group_by(totals.c.booking_date, totals.c.asset_id)
     )
     if filters.currency:
-        statement = statement.where(
-            or_(
-                totals.c.currency == filters.currency,
-                totals.c.currency_out == filters.currency,
-            )
-        )
+        # With OR, PostgreSQL scans the member's index range once for each column.
+        currencies = array([totals.c.currency, totals.c.currency_out])
+        statement = statement.where(any_(currencies) == filters.currency)
     if filters.direction:
         statement = statement.where(totals.c.direction == filters.direction)
     if filters.status:
