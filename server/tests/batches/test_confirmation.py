@@ -1,5 +1,6 @@
 from decimal import Decimal
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 from sqlalchemy import update
@@ -59,6 +60,22 @@ def test_concurrent_confirmations_pay_each_row_once(member, preview):
     responses = run_concurrently([partial(confirm_batch, member.client, preview)] * 6)
 
     assert {response.status_code for response in responses} == {200}
+    assert get_balance(member.user) == Decimal("849.30")
+
+
+def test_worker_exit_after_a_partner_call_pays_each_row_once(member, preview, sandbox):
+    confirm_batch(member.client, preview)
+    with (
+        patch("portolan.bank_transfers.service.apply_transfer", side_effect=SystemExit),
+        pytest.raises(SystemExit),
+    ):
+        process_outbox()
+    assert len(sandbox.list_transfers()) == 1
+
+    process_outbox()
+
+    assert len(sandbox.list_transfers()) == 2
+    assert list_batch_statuses(member.client, preview) == ["processing"] * 2
     assert get_balance(member.user) == Decimal("849.30")
 
 
